@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { src: './src' } }],
+    ['module-resolver', { cwd: __dirname, alias: { src: './src' } }],
     // The worklets plugin must be the last one.
     'react-native-worklets/plugin',
   ],

@@ -1,0 +1,19 @@
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+import { WebSocket } from 'ws';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+
+// Queries wait for real HTTP round trips, which are slow on a loaded machine.
+configure({ asyncUtilTimeout: 10_000 });
+
+// Node 20 has no global WebSocket.
+Object.assign(globalThis, { WebSocket });

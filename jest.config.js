@@ -1,6 +1,7 @@
 /** Packages that publish untranspiled code or ES modules only. */
 const TRANSFORMED_PACKAGES = [
   'react-native',
+  '@bugsnag',
   '@react-native',
   '@react-navigation',
   'standard-navigation',

@@ -1,0 +1,47 @@
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { Text } from 'src/components/common/display/Text';
+import { sizes, type TextColor } from 'src/theme';
+
+import { Touchable } from './Touchable';
+
+export interface Action {
+  label: string;
+  onPress(): void;
+}
+
+interface TextLinkProps extends Action {
+  color?: TextColor;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A text-only button without padding, so it aligns with adjacent text. */
+export function TextLink({
+  label,
+  onPress,
+  color = 'brand',
+  accessibilityLabel = label,
+  style,
+}: TextLinkProps) {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={[styles.link, style]}
+    >
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

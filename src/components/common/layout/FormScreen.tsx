@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+
+import { Banner } from 'src/components/common/feedback/Banner';
+import { spacing } from 'src/theme';
+
+import { Screen } from './Screen';
+import { ScreenFooter } from './ScreenFooter';
+import { useBottomInset } from './useBottomInset';
+
+interface FormScreenProps {
+  header: ReactNode;
+  children: ReactNode;
+  /** Stays above the keyboard. */
+  footer: ReactNode;
+  /** A failure that belongs to no field. It is shown above `footer`. */
+  errorMessage?: string | null;
+}
+
+export function FormScreen({
+  header,
+  children,
+  footer,
+  errorMessage,
+}: FormScreenProps) {
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <Screen>
+      {header}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - bottomInset + spacing.xxxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <ScreenFooter
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {errorMessage ? (
+            <Banner tone="danger" message={errorMessage} />
+          ) : null}
+          {footer}
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxl,
+    paddingHorizontal: spacing.gutter,
+  },
+});

@@ -1,0 +1,48 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped
+
+from fieldtally.core.search import Searchable, create_search_index
+from fieldtally.sync.models import SyncedRecord
+
+
+class EntryType(StrEnum):
+    MEETING = "meeting"
+    CHAT = "chat"
+    CALL = "call"
+    OTHER = "other"
+
+
+class Entry(Searchable, SyncedRecord):
+    __tablename__ = "entries"
+    __table_args__ = (
+        Index(None, "occurred_at", "id", postgresql_include=["owner_id"]),
+        Index(None, "owner_id", "occurred_at", "id"),
+        Index(None, "type", "occurred_at", "id"),
+        Index(
+            "ix_entries_open_follow_ups",
+            "occurred_at",
+            "id",
+            postgresql_where=text("follow_up_at IS NOT NULL AND follow_up_done_at IS NULL"),
+        ),
+        create_search_index(__tablename__),
+    )
+
+    type: Mapped[EntryType]
+    contact_name: Mapped[str]
+    company: Mapped[str]
+    occurred_at: Mapped[datetime]
+    notes: Mapped[str]
+    follow_up_at: Mapped[datetime | None]
+    follow_up_done_at: Mapped[datetime | None]
+    latitude: Mapped[float | None]
+    longitude: Mapped[float | None]
+
+    @property
+    def location(self) -> dict[str, float | None] | None:
+        return None if self.latitude is None else {"lat": self.latitude, "lng": self.longitude}
+
+    def list_search_values(self) -> list[str]:
+        return [self.contact_name, self.company, self.notes]

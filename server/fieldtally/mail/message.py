@@ -1,0 +1,96 @@
+"""Builds a MIME message from a pair of templates."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
+from email.headerregistry import Address
+from email.message import EmailMessage
+from email.policy import SMTP
+from email.utils import make_msgid
+
+from email_validator import validate_email
+
+from fieldtally.core.settings import Settings
+from fieldtally.core.templates import render_template
+from fieldtally.core.time import get_current_time
+
+PRODUCT_NAME = "Fieldtally"
+
+# 7-bit content passes through a relay that lacks 8BITMIME.
+POLICY = SMTP.clone(cte_type="7bit")
+
+
+@dataclass(frozen=True)
+class Mailbox:
+    email: str
+    name: str = ""
+
+
+@dataclass(frozen=True)
+class Attachment:
+    file_name: str
+    mime_type: str
+    content: bytes
+
+
+@dataclass(frozen=True, kw_only=True)
+class Mail:
+    """One message to one recipient.
+
+    `template` is a path without its extension, such as `auth/templates/invite`; both the `.html`
+    and the `.txt` file must exist. `sender_name` replaces the product's name in the From header
+    and in the layout, for mail that a customer receives.
+    """
+
+    recipient: Mailbox
+    subject: str
+    template: str
+    context: Mapping[str, object] = field(default_factory=dict)
+    reply_to: Mailbox | None = None
+    sender_name: str | None = None
+    attachments: Sequence[Attachment] = ()
+
+
+def sanitize_header(text: str) -> str:
+    """Put `text` on one line, and keep "=?" from being decoded as an RFC 2047 encoded word."""
+    spaced = "".join(
+        " " if character < " " or character == "\x7f" else character for character in text
+    )
+    return " ".join(spaced.split()).replace("=?", "= ?")
+
+
+def encode_address(email: str) -> str:
+    """Return `email` with an internationalized domain in its ASCII form."""
+    address = validate_email(email, check_deliverability=False)
+    return f"{address.local_part}@{address.ascii_domain}"
+
+
+def build_address(mailbox: Mailbox) -> Address:
+    return Address(sanitize_header(mailbox.name), addr_spec=encode_address(mailbox.email))
+
+
+def serialize_mail(settings: Settings, mail: Mail) -> bytes:
+    """Return the bytes to send. They include the Message-ID, so a retry repeats it."""
+    sender_name = mail.sender_name or PRODUCT_NAME
+    sender = build_address(Mailbox(settings.mail_from.email, sender_name))
+
+    message = EmailMessage(POLICY)
+    message["From"] = sender
+    message["To"] = build_address(mail.recipient)
+    if mail.reply_to is not None:
+        message["Reply-To"] = build_address(mail.reply_to)
+    message["Subject"] = sanitize_header(mail.subject)
+    message["Date"] = get_current_time()
+    message["Message-ID"] = make_msgid(domain=sender.domain)
+
+    context = {"subject": mail.subject, "sender_name": mail.sender_name, **mail.context}
+    message.set_content(render_template(f"{mail.template}.txt", context))
+    message.add_alternative(render_template(f"{mail.template}.html", context), subtype="html")
+    for attachment in mail.attachments:
+        main_type, _, subtype = attachment.mime_type.partition("/")
+        message.add_attachment(
+            attachment.content,
+            maintype=main_type,
+            subtype=subtype,
+            filename=sanitize_header(attachment.file_name),
+        )
+    return message.as_bytes()

@@ -1,0 +1,78 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column
+
+from fieldtally.core.models import Base
+from fieldtally.core.search import Searchable
+from fieldtally.core.time import get_current_time
+from fieldtally.mail.models import MailStatus, OutboxMessage
+
+
+class Role(StrEnum):
+    SALES = "sales"
+    MANAGER = "manager"
+
+
+class InviteStatus(StrEnum):
+    JOINED = "joined"
+    INVITED = "invited"
+    INVITE_FAILED = "invite_failed"
+
+
+class User(Searchable, Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    name: Mapped[str]
+    email: Mapped[str] = mapped_column(unique=True)
+    role: Mapped[Role]
+    active: Mapped[bool] = mapped_column(default=True)
+    region: Mapped[str | None]
+    # Null until the user redeems an invite.
+    password_hash: Mapped[str | None]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    latitude: Mapped[float | None]
+    longitude: Mapped[float | None]
+    # The time of the fix, or the time at which the location was cleared.
+    located_at: Mapped[datetime | None]
+
+    invite_message_id: Mapped[UUID | None] = mapped_column(ForeignKey(OutboxMessage.id))
+    invite_mail_status: Mapped[MailStatus | None] = column_property(
+        select(OutboxMessage.status)
+        .where(OutboxMessage.id == invite_message_id)
+        .correlate_except(OutboxMessage)
+        .scalar_subquery(),
+        deferred=True,
+        raiseload=True,
+    )
+
+    @property
+    def is_manager(self) -> bool:
+        return self.role is Role.MANAGER
+
+    @property
+    def has_joined(self) -> bool:
+        return self.password_hash is not None
+
+    @property
+    def invite_status(self) -> InviteStatus:
+        """Requires `invite_mail_status` to be loaded, unless the user has joined."""
+        if self.has_joined:
+            return InviteStatus.JOINED
+        if self.invite_mail_status in (MailStatus.RETRYING, MailStatus.FAILED):
+            return InviteStatus.INVITE_FAILED
+        return InviteStatus.INVITED
+
+    @property
+    def last_location(self) -> dict[str, object] | None:
+        if self.latitude is None:
+            return None
+        return {"lat": self.latitude, "lng": self.longitude, "at": self.located_at}
+
+    def list_search_values(self) -> list[str | None]:
+        """The name comes first, because the team list is sorted by `search_text`."""
+        return [self.name, self.email, self.region]

@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Query, status
 
@@ -13,6 +12,7 @@ from fieldtally.auth.dependencies import (
 from fieldtally.auth.schemas import PasswordChange
 from fieldtally.core.errors import ErrorCode, declare_errors
 from fieldtally.core.pagination import PageQuery
+from fieldtally.core.parameters import PathId
 from fieldtally.core.resources import AppSettings, DatabaseSession
 from fieldtally.mail.dependencies import DELIVER_MAIL
 from fieldtally.users import location, schemas, service
@@ -76,20 +76,20 @@ async def invite_user(
     return schemas.User.model_validate(user)
 
 
-@router.get("/{user_id}", responses=declare_errors(ErrorCode.NOT_FOUND))
+@router.get("/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def get_user(
-    user_id: UUID, _manager: CurrentManager, session: DatabaseSession
+    user_id: PathId, _manager: CurrentManager, session: DatabaseSession
 ) -> schemas.User:
     return schemas.User.model_validate(await service.get_user(session, user_id=user_id))
 
 
 @router.patch(
-    "/{user_id}",
+    "/{id}",
     dependencies=[DELIVER_MAIL],
     responses=declare_errors(ErrorCode.NOT_FOUND, ErrorCode.LAST_MANAGER),
 )
 async def update_user(
-    user_id: UUID,
+    user_id: PathId,
     values: schemas.UserUpdate,
     manager: CurrentManager,
     session: DatabaseSession,
@@ -103,12 +103,12 @@ async def update_user(
 
 
 @router.post(
-    "/{user_id}/invite",
+    "/{id}/invite",
     dependencies=[DELIVER_MAIL],
     responses=declare_errors(ErrorCode.NOT_FOUND, ErrorCode.ALREADY_JOINED),
 )
 async def resend_invite(
-    user_id: UUID, manager: CurrentManager, session: DatabaseSession, settings: AppSettings
+    user_id: PathId, manager: CurrentManager, session: DatabaseSession, settings: AppSettings
 ) -> schemas.User:
     """Replace the invite code of an active member and e-mail the new one."""
     user = await service.resend_invite(session, settings, manager=manager, user_id=user_id)

@@ -1,0 +1,14 @@
+#!/bin/sh
+# Xcode build phase. Fails a release build that has no HTTPS address of the API.
+set -eu
+
+if [ "$CONFIGURATION" = "Debug" ]; then
+  exit 0
+fi
+
+cd "$SRCROOT/.."
+env_file="${ENVFILE:-.env}"
+if ! grep -Eqs "^(export +)?API_URL *= *[\"']?https://" "$env_file"; then
+  echo "error: A release build requires an https:// API_URL in $env_file" >&2
+  exit 1
+fi

@@ -1,0 +1,14 @@
+import type { Route } from 'dev/testing/api/route';
+
+import { authRoutes } from './auth';
+import { dashboardRoutes } from './dashboard';
+import { entryRoutes } from './entries';
+import { userRoutes } from './users';
+
+/** The first match wins, so a literal path precedes a parameterised one. */
+export const routes: Route[] = [
+  ...authRoutes,
+  ...dashboardRoutes,
+  ...entryRoutes,
+  ...userRoutes,
+];

@@ -1,0 +1,1 @@
+"""Demo data for `npm run dev`: one module a feature, dated relative to today."""

@@ -46,6 +46,7 @@ export { ActionSheet, type SheetAction } from './sheets/ActionSheet';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { DatePickerSheet } from './sheets/DatePickerSheet';
 export { DateRangeSheet } from './sheets/DateRangeSheet';
+export { DiscardGuard } from './sheets/DiscardGuard';
 export { OptionSheet } from './sheets/OptionSheet';
 export { OverlayHost } from './sheets/OverlayHost';
 export { Sheet } from './sheets/Sheet';

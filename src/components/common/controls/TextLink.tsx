@@ -12,6 +12,7 @@ export interface Action {
 
 interface TextLinkProps extends Action {
   color?: TextColor;
+  disabled?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -21,16 +22,18 @@ export function TextLink({
   label,
   onPress,
   color = 'brand',
+  disabled,
   accessibilityLabel = label,
   style,
 }: TextLinkProps) {
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.link, style]}
     >
-      <Text variant="label" color={color}>
+      <Text variant="label" color={disabled ? 'tertiary' : color}>
         {label}
       </Text>
     </Touchable>

@@ -22,6 +22,7 @@ export function Badge({ label, tone = 'brand' }: BadgeProps) {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,

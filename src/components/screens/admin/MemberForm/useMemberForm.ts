@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { showToast } from 'src/components/common';
+import { showInviteResult } from 'src/components/screens/admin/memberInvite';
+import { type DraftedForm, useDraftedForm } from 'src/hooks/useDraftedForm';
+import { type FormSubmission, useFormSubmit } from 'src/hooks/useFormSubmit';
+import { useCreateUser, useUpdateUser } from 'src/hooks/users';
+import type { User } from 'src/networking/users';
+
+import { MEMBER_LABELS, memberSchema, type MemberValues } from './schema';
+
+/** Edits `member`, or invites a new member without it. */
+export function useMemberForm(
+  member: User | undefined,
+): DraftedForm<MemberValues> & FormSubmission {
+  const navigation = useNavigation();
+  const { mutateAsync: createUser } = useCreateUser();
+  const { mutateAsync: updateUser } = useUpdateUser();
+  const draftedForm = useDraftedForm<MemberValues>({
+    formKey: `member.${member?.id ?? 'new'}`,
+    schema: memberSchema,
+    initialValues: {
+      name: member?.name ?? '',
+      email: member?.email ?? '',
+      role: member?.role ?? 'sales',
+      region: member?.region ?? '',
+    },
+  });
+
+  async function saveMember(values: MemberValues): Promise<void> {
+    const fields = { ...values, region: values.region || null };
+    if (member) {
+      await updateUser({ id: member.id, ...fields });
+      showToast('Member saved');
+    } else {
+      showInviteResult(await createUser(fields));
+    }
+    draftedForm.removeDraft();
+    // The user may have left while the request was in flight.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  const submission = useFormSubmit(draftedForm.form, MEMBER_LABELS, saveMember);
+  return { ...draftedForm, ...submission };
+}

@@ -1,0 +1,4 @@
+export const ROLE_LABELS = {
+  sales: 'Salesperson',
+  manager: 'Manager',
+} as const;

@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const TICK_INTERVAL_MS = 60_000;
+
+/** The current time, updated every minute and on returning to the app. */
+export function useNow(): Date {
+  const [now, setNow] = useState(() => new Date());
+
+  useEffect(() => {
+    const updateNow = (): void => setNow(new Date());
+    const timer = setInterval(updateNow, TICK_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', updateNow);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, []);
+
+  return now;
+}

@@ -1,0 +1,77 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { getErrorMessage } from 'src/networking/errorMessages';
+import { mergeWrites } from 'src/offline/mergeWrites';
+import type { QueuedWrite } from 'src/offline/outbox';
+import { getListItems, readCachedRecords } from 'src/offline/recordCache';
+import { fetchAllPages, getListKey } from 'src/offline/recordQueries';
+import type { Identified, Resource } from 'src/offline/resource';
+import type { ListState } from 'src/utils/listState';
+
+import { useIsOnline, useSession } from './services';
+
+export interface ListOptions {
+  /** `complete` loads every page at once. Use it only for bounded lists. */
+  mode?: 'paged' | 'complete';
+}
+
+const NO_WRITES: readonly never[] = [];
+
+/**
+ * Lists `resource` from the server. Without a current answer, it applies
+ * `filters` to every cached record instead. Memoize `filters`.
+ */
+export function useResourceList<
+  Item extends Identified,
+  Filters extends object,
+>(
+  resource: Resource<Item, Filters>,
+  filters: Filters,
+  { mode = 'paged' }: ListOptions = {},
+  writes: readonly QueuedWrite<Item>[] = NO_WRITES,
+): ListState<Item> {
+  const { client, queryClient } = useSession();
+  const isOnline = useIsOnline();
+  const isSearch = 'searchText' in filters && Boolean(filters.searchText);
+  const query = useInfiniteQuery({
+    queryKey: getListKey(resource.name, filters, mode),
+    queryFn: ({ pageParam }) =>
+      mode === 'complete'
+        ? fetchAllPages(client, resource, filters)
+        : resource.fetchPage(client, { ...filters, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    // Search results are neither kept nor persisted.
+    gcTime: isSearch ? 0 : Infinity,
+  });
+  const { data } = query;
+  const hasCurrentAnswer = isOnline && query.isSuccess;
+
+  const items = useMemo(() => {
+    const records = hasCurrentAnswer
+      ? getListItems(data)
+      : [...readCachedRecords(queryClient, resource).values()].filter(record =>
+          resource.matchesFilters(record, filters),
+        );
+    return mergeWrites(resource, filters, records, writes);
+  }, [hasCurrentAnswer, data, queryClient, resource, filters, writes]);
+
+  return {
+    items,
+    isLoading: isOnline && query.isPending && items.length === 0,
+    errorMessage: isOnline && query.error ? getErrorMessage(query.error) : null,
+    isOffline: !isOnline,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore() {
+      if (hasCurrentAnswer && query.hasNextPage && !query.isFetchingNextPage) {
+        query.fetchNextPage();
+      }
+    },
+    async refresh() {
+      if (isOnline) {
+        await query.refetch();
+      }
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from 'src/networking/transport';
+import type { Page } from 'src/networking/types';
+
+import type { Identified, Resource } from './resource';
+
+const MAX_PAGE_SIZE = 500;
+const PREFETCH_STALE_TIME_MS = 15 * 60_000;
+
+/** Every list query holds this shape, so one routine can update them all. */
+export type ListData<Item> = InfiniteData<Page<Item>, string | undefined>;
+
+/**
+ * `paged` loads a page at a time, `complete` loads every page at once, and
+ * `prefetched` is a complete list that is kept for offline use.
+ */
+export type ListMode = 'paged' | 'complete' | 'prefetched';
+
+export type ListKey<Filters> = readonly [string, 'list', Filters, ListMode];
+
+export function getListKey<Filters>(
+  resourceName: string,
+  filters: Filters,
+  mode: ListMode,
+): ListKey<Filters> {
+  return [resourceName, 'list', filters, mode];
+}
+
+export function getRecordKey(
+  resourceName: string,
+  recordId: string,
+): readonly [string, 'record', string] {
+  return [resourceName, 'record', recordId];
+}
+
+export async function fetchAllPages<
+  Item extends Identified,
+  Filters extends object,
+>(
+  client: ApiClient,
+  resource: Resource<Item, Filters>,
+  filters: Filters,
+): Promise<Page<Item>> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const params = { ...filters, cursor, limit: MAX_PAGE_SIZE };
+    const page = await resource.fetchPage(client, params);
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return { items, nextCursor: null };
+}
+
+/** Keeps one list of `resource` on the phone. A fresh copy is not refetched. */
+export function prefetchList<Item extends Identified, Filters extends object>(
+  { client, queryClient }: { client: ApiClient; queryClient: QueryClient },
+  resource: Resource<Item, Filters>,
+  filters: Filters,
+): Promise<void> {
+  return queryClient.prefetchQuery({
+    // The key omits `filters`, whose dates move, so a new copy replaces the old.
+    queryKey: getListKey(resource.name, {}, 'prefetched'),
+    queryFn: async (): Promise<ListData<Item>> => ({
+      pages: [await fetchAllPages(client, resource, filters)],
+      pageParams: [undefined],
+    }),
+    staleTime: PREFETCH_STALE_TIME_MS,
+  });
+}

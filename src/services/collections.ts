@@ -1,0 +1,26 @@
+import { deleteEntry, putEntry } from 'src/networking/entries';
+import type { Entry, EntryFilters } from 'src/networking/entries';
+import type { ApiClient } from 'src/networking/transport';
+import {
+  type Collection,
+  type CollectionContext,
+  createCollection,
+} from 'src/offline/collection';
+import { entryResource } from 'src/offline/resources/entries';
+
+/** Every resource that can be written offline. */
+export type Collections = {
+  entries: Collection<Entry, EntryFilters>;
+};
+
+export function createCollections(
+  context: CollectionContext,
+  client: ApiClient,
+): Collections {
+  return {
+    entries: createCollection(context, entryResource, {
+      putRecord: entry => putEntry(client, entry),
+      deleteRecord: entryId => deleteEntry(client, entryId),
+    }),
+  };
+}

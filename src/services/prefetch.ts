@@ -1,0 +1,20 @@
+import type { QueryClient } from '@tanstack/react-query';
+import dayjs from 'dayjs';
+
+import type { ApiClient } from 'src/networking/transport';
+import { prefetchList } from 'src/offline/recordQueries';
+import { entryResource } from 'src/offline/resources/entries';
+
+const OFFLINE_DAY_COUNT = 90;
+
+/** Loads what the user needs offline, whether or not a screen has shown it. */
+export async function prefetchOfflineData(
+  context: { client: ApiClient; queryClient: QueryClient },
+  userId: string,
+): Promise<void> {
+  const ownRecentRecords = {
+    ownerId: userId,
+    startAt: dayjs().subtract(OFFLINE_DAY_COUNT, 'day').toISOString(),
+  };
+  await Promise.all([prefetchList(context, entryResource, ownRecentRecords)]);
+}

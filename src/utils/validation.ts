@@ -1,0 +1,56 @@
+import Joi from 'joi';
+
+const MAX_EMAIL_LENGTH = 254;
+const MIN_YEAR = 2000;
+const MAX_YEAR = 2099;
+
+/** Joi options that make every message a sentence about the labelled field. */
+const MESSAGE_PREFERENCES: Joi.ValidationOptions = {
+  errors: { wrap: { label: false } },
+  messages: {
+    'any.required': '{#label} is required',
+    'string.base': '{#label} is required',
+    'string.empty': '{#label} is required',
+    'string.email': 'Enter a valid e-mail address',
+    'date.range': `Choose a date between ${MIN_YEAR} and ${MAX_YEAR}`,
+    'string.min': '{#label} needs at least {#limit} characters',
+    'string.max': '{#label} can have at most {#limit} characters',
+  },
+};
+
+export function createFormSchema<Values>(
+  fields: Joi.PartialSchemaMap<Values>,
+): Joi.ObjectSchema<Values> {
+  return Joi.object<Values>(fields).prefs(MESSAGE_PREFERENCES);
+}
+
+export function createRequiredText(
+  label: string,
+  maxLength: number,
+): Joi.StringSchema {
+  return Joi.string().trim().max(maxLength).required().label(label);
+}
+
+export function createOptionalText(
+  label: string,
+  maxLength: number,
+): Joi.StringSchema {
+  return createRequiredText(label, maxLength).allow('');
+}
+
+export function createEmailText(label: string): Joi.StringSchema {
+  return createRequiredText(label, MAX_EMAIL_LENGTH).email({ tlds: false });
+}
+
+/** An ISO 8601 instant in the years that the API accepts. */
+export function createInstant(label: string): Joi.StringSchema {
+  return Joi.string()
+    .required()
+    .label(label)
+    .custom((instant: string, helpers) => {
+      const year = new Date(instant).getUTCFullYear();
+      return year >= MIN_YEAR && year <= MAX_YEAR
+        ? instant
+        : helpers.error('date.range');
+    });
+}

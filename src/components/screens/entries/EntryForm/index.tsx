@@ -1,0 +1,93 @@
+import {
+  Button,
+  DateField,
+  DraftBanner,
+  FieldRow,
+  FormScreen,
+  RecordView,
+  ScreenHeader,
+  SelectField,
+  TextField,
+} from 'src/components/common';
+import { ENTRY_TYPE_OPTIONS } from 'src/components/screens/entries/entryTypes';
+import { useEntry } from 'src/hooks/entries';
+import type { Entry } from 'src/networking/entries';
+import type { ScreenProps } from 'src/routes/types';
+
+import { FollowUpField } from './components/FollowUpField';
+import { LocationNote } from './components/LocationNote';
+import { ENTRY_LABELS, MAX_NOTES_LENGTH } from './schema';
+import { useEntryForm } from './useEntryForm';
+
+function EntryForm({ entry }: { entry?: Entry }) {
+  const { form, hasRestoredDraft, discardDraft, submit, errorMessage } =
+    useEntryForm(entry);
+  const { control, setFocus } = form;
+  const title = entry ? 'Edit entry' : 'New entry';
+
+  return (
+    <FormScreen
+      header={<ScreenHeader variant="close" title={title} />}
+      footer={<Button label="Save entry" onPress={submit} />}
+      errorMessage={errorMessage}
+    >
+      {hasRestoredDraft && <DraftBanner onDiscard={discardDraft} />}
+      <FieldRow>
+        <SelectField
+          control={control}
+          name="type"
+          label={ENTRY_LABELS.type}
+          options={ENTRY_TYPE_OPTIONS}
+        />
+        <DateField
+          control={control}
+          name="occurredAt"
+          label={ENTRY_LABELS.occurredAt}
+          mode="datetime"
+        />
+      </FieldRow>
+      <TextField
+        control={control}
+        name="contactName"
+        label={ENTRY_LABELS.contactName}
+        variant="name"
+        autoComplete="off"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('company')}
+      />
+      <TextField
+        control={control}
+        name="company"
+        label={ENTRY_LABELS.company}
+        variant="name"
+        autoComplete="off"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('notes')}
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label={ENTRY_LABELS.notes}
+        variant="multiline"
+        placeholder="What was said, and what comes next?"
+        characterLimit={MAX_NOTES_LENGTH}
+      />
+      <FollowUpField control={control} />
+      {!entry && <LocationNote />}
+    </FormScreen>
+  );
+}
+
+function SavedEntryForm({ entryId }: { entryId: string }) {
+  const state = useEntry(entryId);
+  return (
+    <RecordView state={state} title="Edit entry" missingTitle="Entry not found">
+      {entry => <EntryForm entry={entry} />}
+    </RecordView>
+  );
+}
+
+export function EntryFormScreen({ route }: ScreenProps<'EntryForm'>) {
+  const entryId = route.params?.entryId;
+  return entryId ? <SavedEntryForm entryId={entryId} /> : <EntryForm />;
+}

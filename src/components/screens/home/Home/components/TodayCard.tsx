@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+
+import { HeroCard, HeroChip, HeroChipRow, Text } from 'src/components/common';
+import { countEntriesPerDay } from 'src/components/screens/home/Home/homeSummary';
+import type { Entry } from 'src/networking/entries';
+import { createThemedStyles, radii, spacing } from 'src/theme';
+import type { ListState } from 'src/utils/listState';
+import { formatCount, formatNumber, pluralizeNoun } from 'src/utils/text';
+
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 44;
+
+function DayBars({ counts }: { counts: readonly number[] }) {
+  const styles = useStyles();
+  const heightPerEntry =
+    (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / Math.max(1, ...counts);
+  return (
+    <View aria-hidden style={styles.bars}>
+      {counts.map((count, index) => (
+        <View
+          key={index}
+          style={[
+            styles.bar,
+            index === counts.length - 1 && styles.todayBar,
+            { height: MIN_BAR_HEIGHT + count * heightPerEntry },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** `entries` are the user's entries of the last seven days. */
+export function TodayCard({ entries }: { entries: ListState<Entry> }) {
+  const styles = useStyles();
+  const counts = countEntriesPerDay(entries.items);
+  const todayCount = counts.at(-1) ?? 0;
+  const weekCount = formatCount(entries.items.length, 'entry', 'entries');
+  return (
+    <HeroCard overline="Today">
+      <View style={styles.summary}>
+        <View
+          accessible
+          aria-label={`${formatCount(todayCount, 'entry', 'entries')} today`}
+          style={styles.count}
+        >
+          <Text variant="display" color="onHero">
+            {entries.isLoading ? '–' : formatNumber(todayCount)}
+          </Text>
+          <Text variant="body" weight="medium" color="onHero">
+            {pluralizeNoun(todayCount, 'entry', 'entries')}
+          </Text>
+        </View>
+        <DayBars counts={counts} />
+      </View>
+      <HeroChipRow>
+        <HeroChip label={`${weekCount} in 7 days`} />
+      </HeroChipRow>
+    </HeroCard>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  count: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  bar: {
+    width: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.heroOutline,
+  },
+  todayBar: { backgroundColor: colors.heroAccent },
+}));

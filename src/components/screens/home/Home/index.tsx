@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { ScrollScreen, ShortcutRow, TabHeader } from 'src/components/common';
+import { AccountButton } from 'src/components/screens/shared/AccountButton';
+import { ConnectionBanner } from 'src/components/screens/shared/ConnectionBanner';
+import { useEntryList } from 'src/hooks/entries';
+import { useCurrentUser } from 'src/hooks/services';
+import { useNow } from 'src/hooks/useNow';
+import { formatLongDay, getRecentDayRange } from 'src/utils/dates';
+import { getFirstName } from 'src/utils/text';
+
+import { LocationExplanation } from './components/LocationExplanation';
+import { TodayCard } from './components/TodayCard';
+import { getGreeting, SUMMARY_DAY_COUNT } from './homeSummary';
+
+export function HomeScreen() {
+  const navigation = useNavigation();
+  const { id: ownerId, name } = useCurrentUser();
+  const now = useNow();
+  const { startAt, endAt } = getRecentDayRange(SUMMARY_DAY_COUNT);
+  const entries = useEntryList(
+    useMemo(() => ({ ownerId, startAt, endAt }), [ownerId, startAt, endAt]),
+    { mode: 'complete' },
+  );
+
+  return (
+    <ScrollScreen
+      onRefresh={entries.refresh}
+      header={
+        <TabHeader
+          caption={formatLongDay(now)}
+          title={`${getGreeting(now)}, ${getFirstName(name)}`}
+          actions={<AccountButton />}
+        />
+      }
+    >
+      <ConnectionBanner
+        errorMessage={entries.errorMessage}
+        onRetry={entries.refresh}
+      />
+      <TodayCard entries={entries} />
+      <ShortcutRow
+        shortcuts={[
+          {
+            label: 'Log entry',
+            icon: 'pencil-plus-outline',
+            tone: 'brand',
+            onPress: () => navigation.navigate('EntryForm'),
+          },
+        ]}
+      />
+      <LocationExplanation />
+    </ScrollScreen>
+  );
+}

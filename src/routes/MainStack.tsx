@@ -1,0 +1,47 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+
+import { AccountScreen } from 'src/components/screens/account/Account';
+import { ChangePasswordScreen } from 'src/components/screens/account/ChangePassword';
+import { EntriesReviewScreen } from 'src/components/screens/admin/EntriesReview';
+import { MemberFormScreen } from 'src/components/screens/admin/MemberForm';
+import { TeamScreen } from 'src/components/screens/admin/Team';
+import { EntryDetailScreen } from 'src/components/screens/entries/EntryDetail';
+import { EntryFormScreen } from 'src/components/screens/entries/EntryForm';
+import { useCurrentUser } from 'src/hooks/services';
+
+import { MainTabs } from './MainTabs';
+import type { MainParamList } from './types';
+
+const Stack = createNativeStackNavigator<MainParamList>();
+
+// Not `presentation: 'modal'`, which on iOS would cover sheets and toasts.
+const FORM_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+};
+
+export function MainStack() {
+  const isManager = useCurrentUser().role === 'manager';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+      <Stack.Group screenOptions={FORM_OPTIONS}>
+        <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+      </Stack.Group>
+      {isManager && (
+        <>
+          <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="EntriesReview" component={EntriesReviewScreen} />
+          <Stack.Group screenOptions={FORM_OPTIONS}>
+            <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+          </Stack.Group>
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthParamList = {
+  SignIn: undefined;
+  ResetPassword: { email?: string } | undefined;
+  RedeemInvite: { email?: string } | undefined;
+};
+
+export type TabParamList = {
+  Admin: undefined;
+  Home: undefined;
+  Entries: undefined;
+};
+
+export type MainParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Account: undefined;
+  ChangePassword: undefined;
+  EntryDetail: { entryId: string };
+  /** Without `entryId`, the form creates an entry. */
+  EntryForm: { entryId?: string } | undefined;
+  EntriesReview: undefined;
+  Team: undefined;
+  /** Without `userId`, the form invites a member. */
+  MemberForm: { userId?: string } | undefined;
+};
+
+type StackParamList = AuthParamList & MainParamList;
+
+export type ScreenProps<Name extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

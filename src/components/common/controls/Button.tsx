@@ -32,6 +32,8 @@ interface ButtonProps extends IconAction {
   style?: StyleProp<ViewStyle>;
 }
 
+const OUTLINE_WIDTH = 1;
+
 const VARIANTS = {
   primary: { mode: 'contained', fill: 'brand', text: 'onBrand' },
   danger: { mode: 'contained', fill: 'danger', text: 'onDanger' },
@@ -68,7 +70,7 @@ export function Button({
       onPress={isLoading ? undefined : () => onPress()}
       accessibilityLabel={accessibilityLabel}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.button, style]}
+      style={[styles.button, mode !== 'outlined' && styles.noOutline, style]}
       contentStyle={styles[size]}
       labelStyle={[
         size === 'md' ? typography.body : typography.label,
@@ -93,8 +95,13 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radii.full },
-  md: { minHeight: sizes.control, paddingHorizontal: spacing.sm },
+  // Every variant has the outline's width, so that all are equally high.
+  button: { borderRadius: radii.full, borderWidth: OUTLINE_WIDTH },
+  noOutline: { borderColor: 'transparent' },
+  md: {
+    minHeight: sizes.control - 2 * OUTLINE_WIDTH,
+    paddingHorizontal: spacing.sm,
+  },
   sm: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, fontFamily: fonts.semibold },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

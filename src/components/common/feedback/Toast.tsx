@@ -8,7 +8,7 @@ import Toast, {
 import { type Action, TextLink } from 'src/components/common/controls/TextLink';
 import { Icon } from 'src/components/common/display/Icon';
 import { Text } from 'src/components/common/display/Text';
-import { createThemedStyles, radii, shadows, spacing } from 'src/theme';
+import { createThemedStyles, radii, shadows, sizes, spacing } from 'src/theme';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
@@ -83,16 +83,18 @@ export function ToastHost() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginHorizontal: spacing.gutter,
+    minHeight: sizes.header,
+    marginHorizontal: spacing.sm,
     paddingHorizontal: spacing.lg,
-    borderRadius: radii.hero,
+    borderRadius: radii.card,
     backgroundColor: colors.inverse,
     boxShadow: shadows.floating,
   },
   error: { backgroundColor: colors.danger },
   passive: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.md },
 }));

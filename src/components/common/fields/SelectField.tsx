@@ -1,6 +1,6 @@
-import { useMemo, useState } from 'react';
+import { type ComponentRef, useMemo, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import type { Option } from 'src/components/common/controls/Chip';
@@ -41,62 +41,77 @@ export function SelectField<Values extends FieldValues, Output>({
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
+  const [menuPosition, setMenuPosition] = useState<'auto' | 'top'>('auto');
+  const anchorRef = useRef<ComponentRef<typeof View>>(null);
+  const windowHeight = useWindowDimensions().height;
   // `Dropdown` writes an `_index` property to each item, so it gets copies.
   const items = useMemo(() => options.map(item => ({ ...item })), [options]);
   const selected = options.find(({ value }) => value === field.value);
+
+  function handleOpen() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+    // By itself, `Dropdown` opens downwards even when few rows fit there.
+    anchorRef.current?.measureInWindow((_left, top) =>
+      setMenuPosition(top > windowHeight / 2 ? 'top' : 'auto'),
+    );
+  }
+
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <Dropdown
-        accessibilityLabel={`${label}: ${selected?.label ?? placeholder}`}
-        data={items}
-        labelField="label"
-        valueField="value"
-        value={field.value}
-        placeholder={placeholder}
-        search={isSearchable}
-        searchPlaceholder="Search"
-        searchPlaceholderTextColor={colors.text.tertiary}
-        autoScroll={false}
-        inverted={false}
-        onChange={(option: Option<string>) => field.onChange(option.value)}
-        onFocus={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
-        onBlur={() => {
-          setIsOpen(false);
-          field.onBlur();
-        }}
-        renderLeftIcon={() => (
-          <View style={styles.leading}>
-            {selected?.icon && (
-              <Icon name={selected.icon} size="md" color="brand" />
-            )}
-          </View>
-        )}
-        renderRightIcon={() => (
-          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size="md" />
-        )}
-        renderItem={(option: Option<string>) => (
-          <OptionRow {...option} isSelected={option.value === field.value} />
-        )}
-        fontFamily={fonts.regular}
-        activeColor={colors.tint.brand}
-        selectedTextProps={{
-          numberOfLines: 1,
-          maxFontSizeMultiplier: MAX_FONT_SCALE,
-        }}
-        style={[
-          fieldStyles.box,
-          styles.box,
-          isOpen && fieldStyles.focused,
-          fieldState.invalid && fieldStyles.invalid,
-        ]}
-        selectedTextStyle={fieldStyles.value}
-        placeholderStyle={[fieldStyles.value, fieldStyles.placeholder]}
-        containerStyle={styles.menu}
-        inputSearchStyle={styles.search}
-      />
+      <View ref={anchorRef} collapsable={false}>
+        <Dropdown
+          accessibilityLabel={`${label}: ${selected?.label ?? placeholder}`}
+          data={items}
+          labelField="label"
+          valueField="value"
+          value={field.value}
+          placeholder={placeholder}
+          search={isSearchable}
+          searchPlaceholder="Search"
+          searchPlaceholderTextColor={colors.text.tertiary}
+          autoScroll={false}
+          inverted={false}
+          onChange={(option: Option<string>) => field.onChange(option.value)}
+          onFocus={handleOpen}
+          dropdownPosition={menuPosition}
+          onBlur={() => {
+            setIsOpen(false);
+            field.onBlur();
+          }}
+          renderLeftIcon={() => (
+            <View style={styles.leading}>
+              {selected?.icon && (
+                <View style={styles.icon}>
+                  <Icon name={selected.icon} size="md" color="brand" />
+                </View>
+              )}
+            </View>
+          )}
+          renderRightIcon={() => (
+            <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size="md" />
+          )}
+          renderItem={(option: Option<string>) => (
+            <OptionRow {...option} isSelected={option.value === field.value} />
+          )}
+          fontFamily={fonts.regular}
+          activeColor={colors.tint.brand}
+          selectedTextProps={{
+            numberOfLines: 1,
+            maxFontSizeMultiplier: MAX_FONT_SCALE,
+          }}
+          style={[
+            fieldStyles.box,
+            styles.box,
+            isOpen && fieldStyles.focused,
+            fieldState.invalid && fieldStyles.invalid,
+          ]}
+          selectedTextStyle={fieldStyles.value}
+          placeholderStyle={[fieldStyles.value, fieldStyles.placeholder]}
+          containerStyle={styles.menu}
+          inputSearchStyle={styles.search}
+        />
+      </View>
     </Field>
   );
 }
@@ -112,8 +127,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   leading: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingRight: spacing.sm,
   },
+  icon: { paddingLeft: spacing.sm },
   menu: {
     marginVertical: spacing.xs,
     borderRadius: radii.card,

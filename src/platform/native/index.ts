@@ -3,7 +3,6 @@ import Geolocation from '@react-native-community/geolocation';
 import * as DocumentPicker from '@react-native-documents/picker';
 import * as DocumentViewer from '@react-native-documents/viewer';
 import BlobUtil from 'react-native-blob-util';
-import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import * as ImagePicker from 'react-native-image-picker';
 import * as SecureStore from 'react-native-keychain';
@@ -24,6 +23,7 @@ import { MapView } from './MapView';
 import { createMediaPicker } from './mediaPicker';
 import { PdfView } from './PdfView';
 import { createShareSheet } from './shareSheet';
+import { splashScreen } from './splashScreen';
 import { createStorage } from './storage';
 import { createSystemViewer } from './systemViewer';
 import { VideoView } from './VideoView';
@@ -41,7 +41,7 @@ export function createNativePlatform(): Platform {
     connectivity: createConnectivity(),
     location: createLocationProvider(Geolocation),
     crashReporter,
-    splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
+    splashScreen,
     DatePicker,
     filePicker: {
       ...createDocumentPicker(DocumentPicker, fileSystem),

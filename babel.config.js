@@ -5,4 +5,8 @@ module.exports = {
     // The worklets plugin must be the last one.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Keeps the unused components of Paper out of the release bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+  },
 };

@@ -20,7 +20,7 @@ export async function fillFields(page: Page, values: Record<string, string>) {
 }
 
 export async function signIn(page: Page, email: string, password = PASSWORD) {
-  await fillFields(page, { 'E-mail': email, Password: password });
+  await fillFields(page, { 'Work e-mail': email, Password: password });
   await pressButton(page, 'Sign in');
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }

@@ -45,7 +45,10 @@ function EntryDetail({ entry }: { entry: Entry }) {
   return (
     <ScrollScreen
       header={<ScreenHeader title="Entry" />}
-      footer={isOwner && <EntryFooter entry={entry} onEdit={editEntry} />}
+      footer={
+        isOwner &&
+        !write?.refusal && <EntryFooter entry={entry} onEdit={editEntry} />
+      }
     >
       <SyncBanner
         write={write}

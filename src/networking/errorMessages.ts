@@ -21,6 +21,16 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   deleted: 'This was deleted on another device.',
   stale_revision: 'This was changed on another device.',
   last_manager: 'Your team needs at least one active manager.',
+  not_draft: 'This quotation is no longer a draft, so it cannot be changed.',
+  not_sent: 'This quotation has not been sent yet.',
+  send_in_progress: 'This quotation is being sent. Try again in a moment.',
+  withdrawn: 'This quotation has been withdrawn.',
+  mail_failed: 'The e-mail could not be sent. Please try again.',
+  unsupported_file_type:
+    'This file is damaged or of a type that is not allowed.',
+  empty_file: 'This file is empty.',
+  storage_unavailable: 'The server cannot store files right now. Try later.',
+  already_attached: 'This file is already in use. Choose it again.',
   already_joined: 'This member has already joined.',
 };
 

@@ -51,6 +51,7 @@ export function isRetryableError(error: unknown): boolean {
     'disabled',
     'rate_limited',
     'unavailable',
+    'storage_unavailable',
     'internal_error',
   );
 }

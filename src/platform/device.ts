@@ -52,6 +52,11 @@ export interface CrashReporter {
   reportError(error: Error): void;
 }
 
+export interface SystemAppearance {
+  /** Makes the keyboard and system sheets follow the app's theme. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface SplashScreen {
   hide(): Promise<void>;
 }

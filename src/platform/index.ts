@@ -9,6 +9,7 @@ import type {
   KeyValueStorage,
   LocationProvider,
   SplashScreen,
+  SystemAppearance,
 } from './device';
 import type {
   FilePicker,
@@ -32,6 +33,7 @@ export interface Platform {
   location: LocationProvider;
   crashReporter: CrashReporter;
   splashScreen: SplashScreen;
+  appearance: SystemAppearance;
   DatePicker: DatePicker;
   filePicker: FilePicker;
   fileSystem: FileSystem;

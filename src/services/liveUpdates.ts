@@ -13,6 +13,12 @@ const POLL_INTERVAL_MS = 15_000;
 /** Per event subject: its resource name, then other query roots it outdates. */
 const QUERY_ROOTS: Record<string, readonly [string, ...string[]]> = {
   entry: ['entries', 'dashboard'],
+  feedback: ['feedback', 'dashboard'],
+  locker: ['lockerFiles'],
+  organization: ['organization'],
+  product: ['products'],
+  quote: ['quotations', 'dashboard'],
+  stakeholder: ['stakeholders'],
   user: ['users', 'dashboard'],
 };
 

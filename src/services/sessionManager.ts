@@ -1,8 +1,10 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
 import { logOut, type SignInResult } from 'src/networking/auth';
 import type { SessionEndReason } from 'src/networking/client';
 import type { ApiClient } from 'src/networking/transport';
+import type { User } from 'src/networking/users';
 import { eraseQueryCache } from 'src/offline/queryPersistence';
 import type { Platform } from 'src/platform';
 import { type AccountState, createAccountStore } from 'src/store/account';
@@ -37,6 +39,13 @@ export function createSessionManager(
     session: null,
   }));
 
+  /** An unchanged user keeps its reference, so no screen renders again. */
+  function updateUser(user: User): void {
+    accountStore.setState(state => ({
+      user: replaceEqualDeep(state.user, user),
+    }));
+  }
+
   async function startSession(credentials: Credentials): Promise<void> {
     const isCurrent = (): boolean =>
       store.getState().session?.credentials === credentials;
@@ -44,7 +53,7 @@ export function createSessionManager(
       platform,
       transport,
       credentials,
-      onUserLoaded: user => isCurrent() && accountStore.setState({ user }),
+      onUserLoaded: user => isCurrent() && updateUser(user),
       onSessionExpired: reason => isCurrent() && endSession(reason),
     });
     store.getState().session?.closeSession();
@@ -60,7 +69,7 @@ export function createSessionManager(
 
   async function eraseCaches(): Promise<void> {
     eraseQueryCache(storage);
-    await fileSystem.removePath('cache/files');
+    await fileSystem.removePath('cache/');
   }
 
   async function endSession(endReason: SessionEndReason | null): Promise<void> {

@@ -1,6 +1,9 @@
 import Joi from 'joi';
 
 const MAX_EMAIL_LENGTH = 254;
+// Joi's `email()` refuses international domains on React Native, whose `URL`
+// has no punycode. The server applies the strict check.
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
 
@@ -11,7 +14,7 @@ const MESSAGE_PREFERENCES: Joi.ValidationOptions = {
     'any.required': '{#label} is required',
     'string.base': '{#label} is required',
     'string.empty': '{#label} is required',
-    'string.email': 'Enter a valid e-mail address',
+    'string.pattern.name': 'Enter a valid e-mail address',
     'date.range': `Choose a date between ${MIN_YEAR} and ${MAX_YEAR}`,
     'string.min': '{#label} needs at least {#limit} characters',
     'string.max': '{#label} can have at most {#limit} characters',
@@ -39,7 +42,10 @@ export function createOptionalText(
 }
 
 export function createEmailText(label: string): Joi.StringSchema {
-  return createRequiredText(label, MAX_EMAIL_LENGTH).email({ tlds: false });
+  return createRequiredText(label, MAX_EMAIL_LENGTH).pattern(
+    EMAIL_PATTERN,
+    'email',
+  );
 }
 
 /** An ISO 8601 instant in the years that the API accepts. */

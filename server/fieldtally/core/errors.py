@@ -17,20 +17,29 @@ class ErrorCode(StrEnum):
         member.status_code = status_code
         return member
 
+    EMPTY_FILE = "empty_file", 400
     INVALID_CODE = "invalid_code", 400
     INVALID_CREDENTIALS = "invalid_credentials", 401
     UNAUTHENTICATED = "unauthenticated", 401
     DISABLED = "disabled", 403
     FORBIDDEN = "forbidden", 403
     NOT_FOUND = "not_found", 404
+    ALREADY_ATTACHED = "already_attached", 409
     ALREADY_JOINED = "already_joined", 409
     LAST_MANAGER = "last_manager", 409
+    NOT_DRAFT = "not_draft", 409
+    NOT_SENT = "not_sent", 409
+    SEND_IN_PROGRESS = "send_in_progress", 409
     STALE_REVISION = "stale_revision", 409
+    WITHDRAWN = "withdrawn", 409
     DELETED = "deleted", 410
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
+    UNSUPPORTED_FILE_TYPE = "unsupported_file_type", 415
     VALIDATION_FAILED = "validation_failed", 422
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
+    MAIL_FAILED = "mail_failed", 502
+    STORAGE_UNAVAILABLE = "storage_unavailable", 503
     UNAVAILABLE = "unavailable", 503
 
 

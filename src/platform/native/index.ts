@@ -10,6 +10,7 @@ import Share from 'react-native-share';
 
 import type { Platform } from 'src/platform';
 
+import { appearance } from './appearance';
 import { createConfiguration } from './configuration';
 import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
@@ -42,6 +43,7 @@ export function createNativePlatform(): Platform {
     location: createLocationProvider(Geolocation),
     crashReporter,
     splashScreen,
+    appearance,
     DatePicker,
     filePicker: {
       ...createDocumentPicker(DocumentPicker, fileSystem),

@@ -7,10 +7,11 @@ from fieldtally.core.settings import Settings
 from fieldtally.users.models import User
 from seed.context import SeedContext
 from seed.entries import seed_entries
+from seed.products import seed_organization, seed_products
 from seed.users import seed_users
 
 # Run in this order, in one transaction. Each may read what the earlier ones added.
-SEED_FUNCTIONS = [seed_users, seed_entries]
+SEED_FUNCTIONS = [seed_users, seed_entries, seed_organization, seed_products]
 
 
 async def seed_empty_database(settings: Settings) -> None:

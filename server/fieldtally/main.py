@@ -17,6 +17,8 @@ from fieldtally.entries.router import router as entries_router
 from fieldtally.events.listener import open_event_hub
 from fieldtally.events.router import router as events_router
 from fieldtally.health.router import router as health_router
+from fieldtally.organization.router import router as organization_router
+from fieldtally.products.router import router as products_router
 from fieldtally.users.router import router as users_router
 
 ROUTERS = [
@@ -24,6 +26,8 @@ ROUTERS = [
     auth_router,
     users_router,
     entries_router,
+    organization_router,
+    products_router,
     dashboard_router,
     events_router,
 ]

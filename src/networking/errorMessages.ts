@@ -31,6 +31,8 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   empty_file: 'This file is empty.',
   storage_unavailable: 'The server cannot store files right now. Try later.',
   already_attached: 'This file is already in use. Choose it again.',
+  invalid_price_list: "This file can't be imported.",
+  stale_preview: 'The catalogue changed after this preview. Check it again.',
   already_joined: 'This member has already joined.',
 };
 

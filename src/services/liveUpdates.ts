@@ -16,7 +16,7 @@ const QUERY_ROOTS: Record<string, readonly [string, ...string[]]> = {
   feedback: ['feedback', 'dashboard'],
   locker: ['lockerFiles'],
   organization: ['organization'],
-  product: ['products'],
+  product: ['catalog'],
   quote: ['quotations', 'dashboard'],
   stakeholder: ['stakeholders'],
   user: ['users', 'dashboard'],

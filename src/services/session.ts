@@ -8,8 +8,9 @@ import { isRetryableError } from 'src/networking/errors';
 import type { ApiClient } from 'src/networking/transport';
 import type { User } from 'src/networking/users';
 import { persistQueryCache } from 'src/offline/queryPersistence';
+import { observeReferenceData } from 'src/offline/referenceData';
 import { createRefetcher } from 'src/offline/refetcher';
-import type { Platform } from 'src/platform';
+import type { Platform, Unsubscribe } from 'src/platform';
 
 import { type Activity, subscribeToActivity } from './activity';
 import { type Collections, createCollections } from './collections';
@@ -105,7 +106,7 @@ export async function openSession({
     reloadUser: () => fetchCurrentUser(client).then(onUserLoaded, () => {}),
   });
   let locationTimer: ReturnType<typeof setInterval> | undefined;
-  let unsubscribeFromActivity: (() => void) | undefined;
+  let subscriptions: Unsubscribe[] = [];
   let isClosed = false;
 
   /** Writes go first, so that the prefetched lists include them. */
@@ -141,11 +142,14 @@ export async function openSession({
     collections,
     locationSharing,
     startSync() {
-      unsubscribeFromActivity = subscribeToActivity(handleActivity);
+      subscriptions = [
+        subscribeToActivity(handleActivity),
+        observeReferenceData({ client, queryClient }),
+      ];
     },
     closeSession() {
       isClosed = true;
-      unsubscribeFromActivity?.();
+      subscriptions.forEach(unsubscribe => unsubscribe());
       pauseSync();
       outboxes.forEach(outbox => outbox.stopSending());
       refetcher.stopRefetching();

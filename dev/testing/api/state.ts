@@ -16,6 +16,8 @@ function createRecords() {
   return {
     users: new Table<Schemas['User']>(),
     entries: new Table<Schemas['Entry']>(),
+    products: new Table<Schemas['Product']>(),
+    organizations: new Table<Schemas['Organization']>(),
   };
 }
 

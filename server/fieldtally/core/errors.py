@@ -30,11 +30,13 @@ class ErrorCode(StrEnum):
     NOT_DRAFT = "not_draft", 409
     NOT_SENT = "not_sent", 409
     SEND_IN_PROGRESS = "send_in_progress", 409
+    STALE_PREVIEW = "stale_preview", 409
     STALE_REVISION = "stale_revision", 409
     WITHDRAWN = "withdrawn", 409
     DELETED = "deleted", 410
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
     UNSUPPORTED_FILE_TYPE = "unsupported_file_type", 415
+    INVALID_PRICE_LIST = "invalid_price_list", 422
     VALIDATION_FAILED = "validation_failed", 422
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500

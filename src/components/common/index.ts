@@ -49,4 +49,5 @@ export { DateRangeSheet } from './sheets/DateRangeSheet';
 export { DiscardGuard } from './sheets/DiscardGuard';
 export { OptionSheet } from './sheets/OptionSheet';
 export { OverlayHost } from './sheets/OverlayHost';
+export { SearchSheet } from './sheets/SearchSheet';
 export { Sheet } from './sheets/Sheet';

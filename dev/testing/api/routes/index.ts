@@ -3,6 +3,8 @@ import type { Route } from 'dev/testing/api/route';
 import { authRoutes } from './auth';
 import { dashboardRoutes } from './dashboard';
 import { entryRoutes } from './entries';
+import { organizationRoutes } from './organization';
+import { productRoutes } from './products';
 import { userRoutes } from './users';
 
 /** The first match wins, so a literal path precedes a parameterised one. */
@@ -10,5 +12,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...dashboardRoutes,
   ...entryRoutes,
+  ...organizationRoutes,
+  ...productRoutes,
   ...userRoutes,
 ];

@@ -10,7 +10,7 @@ from fieldtally.core.settings import Settings
 from fieldtally.main import create_app
 from fieldtally.users.models import Role
 from tests.auth.factories import build_headers, issue_access_token
-from tests.support.database import create_database, delete_all_rows
+from tests.support.database import create_database, delete_all_rows, list_tables
 from tests.support.servers import serve_app
 from tests.support.smtp import Inbox, run_smtp_server
 from tests.support.sockets import open_authenticated_socket
@@ -59,10 +59,15 @@ async def server_url(app):
         yield url
 
 
+@pytest.fixture(scope="session")
+async def tables(app):
+    return await list_tables(app.state.resources.session_factory)
+
+
 @pytest.fixture
-async def resources(app, settings, shared_inbox):
+async def resources(app, settings, tables, shared_inbox):
     """The app's resources, with an empty database, inbox and storage directory."""
-    await delete_all_rows(app.state.resources.session_factory)
+    await delete_all_rows(app.state.resources.session_factory, tables)
     shared_inbox.reset_state()
     shutil.rmtree(settings.storage_directory)
     settings.storage_directory.mkdir()

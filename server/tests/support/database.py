@@ -8,8 +8,8 @@ from uuid import uuid4
 import asyncpg
 from alembic import command
 from alembic.config import Config
+from sqlalchemy import MetaData
 
-from fieldtally.core.models import load_metadata
 from fieldtally.core.settings import DatabaseSettings
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
@@ -49,9 +49,17 @@ async def create_database():
         await execute_admin_statement(f"DROP DATABASE {name} WITH (FORCE)")
 
 
-async def delete_all_rows(session_factory):
+async def list_tables(session_factory):
+    """Return the tables that the migrations created, each before those that it references."""
+    metadata = MetaData()
+    async with session_factory() as session:
+        await (await session.connection()).run_sync(metadata.reflect)
+    return [table for table in reversed(metadata.sorted_tables) if table.name != "alembic_version"]
+
+
+async def delete_all_rows(session_factory, tables):
     async with session_factory.begin() as session:
-        for table in reversed(load_metadata().sorted_tables):
+        for table in tables:
             await session.execute(table.delete())
 
 

@@ -8,6 +8,7 @@ from pydantic.alias_generators import to_camel
 
 from fieldtally.auth.router import router as auth_router
 from fieldtally.core.body_limit import BodyLimitMiddleware
+from fieldtally.core.default_headers import DefaultHeadersMiddleware
 from fieldtally.core.error_handlers import add_error_handlers
 from fieldtally.core.errors import ErrorCode, declare_errors
 from fieldtally.core.resources import open_resources
@@ -16,7 +17,11 @@ from fieldtally.dashboard.router import router as dashboard_router
 from fieldtally.entries.router import router as entries_router
 from fieldtally.events.listener import open_event_hub
 from fieldtally.events.router import router as events_router
+from fieldtally.files.link_router import router as link_router
+from fieldtally.files.router import router as files_router
 from fieldtally.health.router import router as health_router
+from fieldtally.locker.router import router as locker_router
+from fieldtally.locker.share_router import router as share_router
 from fieldtally.organization.router import router as organization_router
 from fieldtally.products.router import router as products_router
 from fieldtally.users.router import router as users_router
@@ -28,6 +33,10 @@ ROUTERS = [
     entries_router,
     organization_router,
     products_router,
+    files_router,
+    link_router,
+    locker_router,
+    share_router,
     dashboard_router,
     events_router,
 ]
@@ -59,6 +68,7 @@ def build_api() -> FastAPI:
         ),
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(DefaultHeadersMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -13,6 +13,8 @@ from fieldtally.auth.service import delete_expired_credentials
 from fieldtally.core.models import load_metadata
 from fieldtally.core.resources import Resources, open_resources
 from fieldtally.core.settings import Settings
+from fieldtally.files.links import remove_expired_links
+from fieldtally.files.service import delete_unattached_files
 from fieldtally.mail.delivery import deliver_messages
 
 Job = Callable[[Resources], Awaitable[None]]
@@ -20,6 +22,8 @@ Job = Callable[[Resources], Awaitable[None]]
 JOB_INTERVALS: dict[Job, timedelta] = {
     deliver_messages: timedelta(seconds=5),
     delete_expired_credentials: timedelta(hours=1),
+    delete_unattached_files: timedelta(hours=1),
+    remove_expired_links: timedelta(hours=1),
 }
 
 

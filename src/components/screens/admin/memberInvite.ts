@@ -1,10 +1,7 @@
 import { showToast } from 'src/components/common';
 import type { User } from 'src/networking/users';
 
-export function showInviteResult({ email, inviteStatus }: User): void {
-  if (inviteStatus === 'invite_failed') {
-    showToast(`The invite to ${email} could not be sent`, { tone: 'error' });
-  } else {
-    showToast(`Invite sent to ${email}`);
-  }
+/** The server answers before it delivers; the member's row shows a failure. */
+export function showInviteToast({ email }: User): void {
+  showToast(`Sending an invite to ${email}`, { tone: 'info' });
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { showToast } from 'src/components/common';
-import { showInviteResult } from 'src/components/screens/admin/memberInvite';
+import { showInviteToast } from 'src/components/screens/admin/memberInvite';
 import { type DraftedForm, useDraftedForm } from 'src/hooks/useDraftedForm';
 import { type FormSubmission, useFormSubmit } from 'src/hooks/useFormSubmit';
 import { useCreateUser, useUpdateUser } from 'src/hooks/users';
@@ -33,7 +33,7 @@ export function useMemberForm(
       await updateUser({ id: member.id, ...fields });
       showToast('Member saved');
     } else {
-      showInviteResult(await createUser(fields));
+      showInviteToast(await createUser(fields));
     }
     draftedForm.removeDraft();
     // The user may have left while the request was in flight.

@@ -18,7 +18,7 @@ export function RedeemInviteScreen({ route }: ScreenProps<'RedeemInvite'>) {
       }
       help={
         <Text variant="caption" color="tertiary" align="center">
-          Invite codes last 7 days. Your manager can send a new one.
+          Code expired? Ask your manager to resend it.
         </Text>
       }
     />

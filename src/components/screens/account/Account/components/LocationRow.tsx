@@ -4,7 +4,7 @@ import type { LocationPermission } from 'src/platform';
 
 const DESCRIPTIONS: Record<LocationPermission, string> = {
   granted: 'Shared with your manager only while the app is open',
-  requestable: 'Tap to add your location to entries',
+  requestable: 'Tap to attach it to entries',
   blocked: "Tap to allow it in your phone's settings",
 };
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, showToast, TextLink } from 'src/components/common';
-import { showInviteResult } from 'src/components/screens/admin/memberInvite';
+import { showInviteToast } from 'src/components/screens/admin/memberInvite';
 import { useResendInvite } from 'src/hooks/users';
 import { getErrorMessage } from 'src/networking/errorMessages';
 import type { User } from 'src/networking/users';
@@ -13,7 +13,7 @@ export function InviteStatus({ member }: { member: User }) {
 
   async function handleResend() {
     try {
-      showInviteResult(await resendInvite(member.id));
+      showInviteToast(await resendInvite(member.id));
     } catch (error) {
       showToast(getErrorMessage(error), { tone: 'error' });
     }

@@ -24,7 +24,7 @@ export function MemberRow({ member }: { member: User }) {
         leading={
           <Avatar name={name} tone={active ? ROLE_TONES[role] : 'neutral'} />
         }
-        trailing={!active && <Badge label="Inactive" tone="neutral" />}
+        footer={!active && <Badge label="Inactive" tone="neutral" />}
         control={<ActiveSwitch member={member} isCurrentUser={isCurrentUser} />}
         onPress={() => navigation.navigate('MemberForm', { userId: id })}
       />

@@ -33,5 +33,10 @@ export function getTestEnvironment(
     storageDirectory: path.join(RUN_DIRECTORY, databaseName),
     ...ports,
   });
-  return { ...environment, PASSWORD_HASH_ROUNDS: '4' };
+  return {
+    ...environment,
+    PASSWORD_HASH_ROUNDS: '4',
+    // Every test starts an API process, which cached bytecode speeds up.
+    PYTHONDONTWRITEBYTECODE: '',
+  };
 }

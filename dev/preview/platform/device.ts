@@ -3,6 +3,7 @@ import type {
   CrashReporter,
   Keychain,
   SplashScreen,
+  SystemAppearance,
 } from 'src/platform';
 
 const REFRESH_TOKEN_KEY = 'preview.keychain.refreshToken';
@@ -24,6 +25,13 @@ export const connectivity: Connectivity = {
       window.removeEventListener('online', notifyListener);
       window.removeEventListener('offline', notifyListener);
     };
+  },
+};
+
+export const appearance: SystemAppearance = {
+  setColorScheme(scheme) {
+    document.documentElement.style.colorScheme =
+      scheme === 'system' ? 'light dark' : scheme;
   },
 };
 

@@ -1,7 +1,13 @@
 import type { Platform } from 'src/platform';
 
 import { DatePicker } from './DatePicker';
-import { connectivity, crashReporter, keychain, splashScreen } from './device';
+import {
+  appearance,
+  connectivity,
+  crashReporter,
+  keychain,
+  splashScreen,
+} from './device';
 import { filePicker } from './filePicker';
 import { fileSystem } from './fileSystem';
 import { fileTransfer } from './fileTransfer';
@@ -20,6 +26,7 @@ export const browserPlatform: Platform = {
   location,
   crashReporter,
   splashScreen,
+  appearance,
   DatePicker,
   filePicker,
   fileSystem,

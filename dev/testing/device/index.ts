@@ -25,6 +25,7 @@ export class FakeDevice {
   readonly reportedErrors: Error[] = [];
   refreshToken: string | null = null;
   crashReportUserId: string | null = null;
+  colorScheme = 'system';
   hasSystemViewer = true;
   isSplashScreenVisible = true;
 
@@ -95,6 +96,7 @@ export class FakeDevice {
           this.isSplashScreenVisible = false;
         },
       },
+      appearance: { setColorScheme: scheme => (this.colorScheme = scheme) },
       DatePicker: FakeDatePicker,
       filePicker: this.files.picker,
       fileSystem: this.files.system,

@@ -1,11 +1,11 @@
 """Builds a MIME message from a pair of templates."""
 
+import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
-from email.utils import make_msgid
+from email.utils import formataddr, make_msgid
 
 from email_validator import validate_email
 
@@ -15,8 +15,10 @@ from fieldtally.core.time import get_current_time
 
 PRODUCT_NAME = "Fieldtally"
 
-# 7-bit content passes through a relay that lacks 8BITMIME.
-POLICY = SMTP.clone(cte_type="7bit")
+# 7-bit content passes through a relay that lacks 8BITMIME. Raw headers are written unchanged.
+POLICY = SMTP.clone(cte_type="7bit", refold_source="none")
+
+WHITESPACE_OR_CONTROLS = re.compile(r"[\s\x00-\x1f\x7f]+")
 
 
 @dataclass(frozen=True)
@@ -52,10 +54,7 @@ class Mail:
 
 def sanitize_header(text: str) -> str:
     """Put `text` on one line, and keep "=?" from being decoded as an RFC 2047 encoded word."""
-    spaced = "".join(
-        " " if character < " " or character == "\x7f" else character for character in text
-    )
-    return " ".join(spaced.split()).replace("=?", "= ?")
+    return WHITESPACE_OR_CONTROLS.sub(" ", text).strip().replace("=?", "= ?")
 
 
 def encode_address(email: str) -> str:
@@ -64,23 +63,25 @@ def encode_address(email: str) -> str:
     return f"{address.local_part}@{address.ascii_domain}"
 
 
-def build_address(mailbox: Mailbox) -> Address:
-    return Address(sanitize_header(mailbox.name), addr_spec=encode_address(mailbox.email))
+def set_address_header(message: EmailMessage, name: str, mailbox: Mailbox) -> None:
+    # Set raw: folding drops the quotes of a long display name, whose commas then add addresses.
+    message.set_raw(
+        name, formataddr((sanitize_header(mailbox.name), encode_address(mailbox.email)))
+    )
 
 
 def serialize_mail(settings: Settings, mail: Mail) -> bytes:
     """Return the bytes to send. They include the Message-ID, so a retry repeats it."""
-    sender_name = mail.sender_name or PRODUCT_NAME
-    sender = build_address(Mailbox(settings.mail_from.email, sender_name))
+    sender = Mailbox(encode_address(settings.mail_from.email), mail.sender_name or PRODUCT_NAME)
 
     message = EmailMessage(POLICY)
-    message["From"] = sender
-    message["To"] = build_address(mail.recipient)
+    set_address_header(message, "From", sender)
+    set_address_header(message, "To", mail.recipient)
     if mail.reply_to is not None:
-        message["Reply-To"] = build_address(mail.reply_to)
+        set_address_header(message, "Reply-To", mail.reply_to)
     message["Subject"] = sanitize_header(mail.subject)
     message["Date"] = get_current_time()
-    message["Message-ID"] = make_msgid(domain=sender.domain)
+    message.set_raw("Message-ID", make_msgid(domain=sender.email.rpartition("@")[2]))
 
     context = {"subject": mail.subject, "sender_name": mail.sender_name, **mail.context}
     message.set_content(render_template(f"{mail.template}.txt", context))

@@ -1,5 +1,6 @@
 from fieldtally.auth.sessions import start_session
 from fieldtally.auth.tokens import create_access_token
+from tests.users.factories import PASSWORD
 
 
 async def issue_access_token(resources, user, **options):
@@ -11,3 +12,7 @@ async def issue_access_token(resources, user, **options):
 
 def build_headers(access_token):
     return {"Authorization": f"Bearer {access_token}"}
+
+
+async def sign_in(client, email="sam@team.example", password=PASSWORD):
+    return await client.post("/auth/login", json={"email": email, "password": password})

@@ -12,7 +12,7 @@
 {{ render_code("Your invite code", code, "Works once, for " ~ valid_days ~ " days") }}
 {{ render_steps([
   "Install Fieldtally on your phone and open it.",
-  "On the sign-in screen, choose the invite option.",
+  "On the sign-in screen, tap “Use your invite code”.",
   "Enter " ~ user.email ~ " and the code, then pick a password.",
 ]) }}
 {% if install_url %}{{ render_button("Get the app", install_url) }}{% endif %}

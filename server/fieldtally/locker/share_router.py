@@ -1,0 +1,57 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, status
+
+from fieldtally.auth.dependencies import AUTHENTICATION_ERRORS, CurrentUser
+from fieldtally.core.parameters import PathId
+from fieldtally.core.resources import AppSettings, DatabaseSession
+from fieldtally.files.router import StorageId
+from fieldtally.locker import schemas, shares
+from fieldtally.locker.router import NOT_FOUND_ERROR
+from fieldtally.mail.dependencies import DELIVER_MAIL
+
+router = APIRouter(tags=["shares"], responses=AUTHENTICATION_ERRORS)
+
+
+@router.post(
+    "/files/{storageId}/share",
+    status_code=status.HTTP_201_CREATED,
+    dependencies=[DELIVER_MAIL],
+    responses=NOT_FOUND_ERROR,
+)
+async def share_file(
+    storage_id: StorageId,
+    values: schemas.ShareCreate,
+    user: CurrentUser,
+    session: DatabaseSession,
+    settings: AppSettings,
+) -> schemas.ShareWithUrl:
+    """Create a link to a locker file that expires in 7 days, and mail it to any recipient."""
+    share, url = await shares.share_file(
+        session, settings, user=user, storage_id=storage_id, values=values
+    )
+    return schemas.ShareWithUrl(**dict(schemas.Share.model_validate(share)), url=url)
+
+
+@router.get("/shares")
+async def list_shares(
+    query: Annotated[schemas.ShareQuery, Query()], user: CurrentUser, session: DatabaseSession
+) -> schemas.SharePage:
+    """List the caller's shares of one file, newest first. A manager gets everyone's."""
+    page = await shares.list_shares(session, user=user, query=query)
+    return schemas.SharePage.model_validate(page)
+
+
+@router.get("/shares/{id}", responses=NOT_FOUND_ERROR)
+async def get_share(share_id: PathId, user: CurrentUser, session: DatabaseSession) -> schemas.Share:
+    share = await shares.get_share(session, user=user, share_id=share_id)
+    return schemas.Share.model_validate(share)
+
+
+@router.post("/shares/{id}/revoke", responses=NOT_FOUND_ERROR)
+async def revoke_share(
+    share_id: PathId, user: CurrentUser, session: DatabaseSession
+) -> schemas.Share:
+    """End the link and cancel its unsent mail, as the sender or a manager. Idempotent."""
+    share = await shares.revoke_share(session, user=user, share_id=share_id)
+    return schemas.Share.model_validate(share)

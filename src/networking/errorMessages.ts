@@ -27,8 +27,8 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   withdrawn: 'This quotation has been withdrawn.',
   mail_failed: 'The e-mail could not be sent. Please try again.',
   unsupported_file_type:
-    'This file is damaged or of a type that is not allowed.',
-  empty_file: 'This file is empty.',
+    "This file can't be uploaded: its type isn't allowed, or its content doesn't match its name.",
+  empty_file: 'This file is empty. Choose another one.',
   storage_unavailable: 'The server cannot store files right now. Try later.',
   already_attached: 'This file is already in use. Choose it again.',
   invalid_price_list: "This file can't be imported.",

@@ -6,6 +6,7 @@ import type { Page } from 'src/networking/types';
 import type { Identified, Resource } from './resource';
 
 const MAX_PAGE_SIZE = 500;
+const MAX_PREFETCHED_RECORD_COUNT = 3_000;
 const PREFETCH_STALE_TIME_MS = 15 * 60_000;
 
 /** Every list query holds this shape, so one routine can update them all. */
@@ -41,6 +42,7 @@ export async function fetchAllPages<
   client: ApiClient,
   resource: Resource<Item, Filters>,
   filters: Filters,
+  maxRecordCount = Infinity,
 ): Promise<Page<Item>> {
   const items: Item[] = [];
   let cursor: string | undefined;
@@ -49,7 +51,7 @@ export async function fetchAllPages<
     const page = await resource.fetchPage(client, params);
     items.push(...page.items);
     cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  } while (cursor && items.length < maxRecordCount);
   return { items, nextCursor: null };
 }
 
@@ -63,7 +65,14 @@ export function prefetchList<Item extends Identified, Filters extends object>(
     // The key omits `filters`, whose dates move, so a new copy replaces the old.
     queryKey: getListKey(resource.name, {}, 'prefetched'),
     queryFn: async (): Promise<ListData<Item>> => ({
-      pages: [await fetchAllPages(client, resource, filters)],
+      pages: [
+        await fetchAllPages(
+          client,
+          resource,
+          filters,
+          MAX_PREFETCHED_RECORD_COUNT,
+        ),
+      ],
       pageParams: [undefined],
     }),
     staleTime: PREFETCH_STALE_TIME_MS,

@@ -10,6 +10,7 @@ import { MemberFormScreen } from 'src/components/screens/admin/MemberForm';
 import { TeamScreen } from 'src/components/screens/admin/Team';
 import { EntryDetailScreen } from 'src/components/screens/entries/EntryDetail';
 import { EntryFormScreen } from 'src/components/screens/entries/EntryForm';
+import { FileViewerScreen } from 'src/components/screens/files/FileViewer';
 import { useCurrentUser } from 'src/hooks/services';
 
 import { MainTabs } from './MainTabs';
@@ -30,6 +31,7 @@ export function MainStack() {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+      <Stack.Screen name="FileViewer" component={FileViewerScreen} />
       <Stack.Group screenOptions={FORM_OPTIONS}>
         <Stack.Screen name="EntryForm" component={EntryFormScreen} />
       </Stack.Group>

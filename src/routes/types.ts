@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { RemoteFile } from 'src/networking/files';
+import type { LocalFile } from 'src/platform';
+
 export type AuthParamList = {
   SignIn: undefined;
   ResetPassword: { email?: string } | undefined;
@@ -24,6 +27,12 @@ export type MainParamList = {
   Team: undefined;
   /** Without `userId`, the form invites a member. */
   MemberForm: { userId?: string } | undefined;
+  FileViewer: { title: string; file: LocalFile | RemoteFile };
+  LockerFileDetail: { fileId: string };
+  LockerUpload: { file: LocalFile };
+  LockerFileForm: { fileId: string };
+  ShareForm: { fileId: string };
+  ShareHistory: { storageId: string };
 };
 
 type StackParamList = AuthParamList & MainParamList;

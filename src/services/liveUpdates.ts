@@ -14,7 +14,8 @@ const POLL_INTERVAL_MS = 15_000;
 const QUERY_ROOTS: Record<string, readonly [string, ...string[]]> = {
   entry: ['entries', 'dashboard'],
   feedback: ['feedback', 'dashboard'],
-  locker: ['lockerFiles'],
+  locker: ['locker'],
+  share: ['shares'],
   organization: ['organization'],
   product: ['catalog'],
   quote: ['quotations', 'dashboard'],

@@ -7,6 +7,7 @@ import { createApiClient, type SessionEndReason } from 'src/networking/client';
 import { isRetryableError } from 'src/networking/errors';
 import type { ApiClient } from 'src/networking/transport';
 import type { User } from 'src/networking/users';
+import { createFileCaches, type FileCaches } from 'src/offline/fileCache';
 import { persistQueryCache } from 'src/offline/queryPersistence';
 import { observeReferenceData } from 'src/offline/referenceData';
 import { createRefetcher } from 'src/offline/refetcher';
@@ -45,6 +46,7 @@ export interface Session {
   client: ApiClient;
   queryClient: QueryClient;
   collections: Collections;
+  fileCaches: FileCaches;
   locationSharing: LocationSharing;
   /** Starts syncing whenever the app is online and in the foreground. */
   startSync(): void;
@@ -95,6 +97,7 @@ export async function openSession({
     client,
   );
   const outboxes = Object.values(collections).map(({ outbox }) => outbox);
+  const fileCaches = createFileCaches(platform, client);
   const locationSharing = createLocationSharing(platform, client, userId);
   const liveUpdates = createLiveUpdates({
     apiUrl: configuration.apiUrl,
@@ -140,6 +143,7 @@ export async function openSession({
     client,
     queryClient,
     collections,
+    fileCaches,
     locationSharing,
     startSync() {
       subscriptions = [
@@ -152,6 +156,7 @@ export async function openSession({
       subscriptions.forEach(unsubscribe => unsubscribe());
       pauseSync();
       outboxes.forEach(outbox => outbox.stopSending());
+      Object.values(fileCaches).forEach(cache => cache.closeCache());
       refetcher.stopRefetching();
       stopPersisting();
       queryClient.clear();

@@ -5,6 +5,7 @@ import { logOut, type SignInResult } from 'src/networking/auth';
 import type { SessionEndReason } from 'src/networking/client';
 import type { ApiClient } from 'src/networking/transport';
 import type { User } from 'src/networking/users';
+import { eraseFileCaches } from 'src/offline/fileCache';
 import { eraseQueryCache } from 'src/offline/queryPersistence';
 import type { Platform } from 'src/platform';
 import { type AccountState, createAccountStore } from 'src/store/account';
@@ -32,7 +33,7 @@ export function createSessionManager(
   platform: Platform,
   transport: ApiClient,
 ): SessionManager {
-  const { storage, keychain, crashReporter, fileSystem } = platform;
+  const { storage, keychain, crashReporter } = platform;
   const accountStore = createAccountStore(storage);
   const store = createStore<SessionState>(() => ({
     isRestoring: true,
@@ -69,7 +70,7 @@ export function createSessionManager(
 
   async function eraseCaches(): Promise<void> {
     eraseQueryCache(storage);
-    await fileSystem.removePath('cache/');
+    await eraseFileCaches(platform);
   }
 
   async function endSession(endReason: SessionEndReason | null): Promise<void> {

@@ -6,6 +6,7 @@ import { createPersistedStore } from './persistedStore';
 
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
+  lockerLayout: 'grid' | 'rows';
 }
 
 export function createPreferencesStore(
@@ -13,5 +14,6 @@ export function createPreferencesStore(
 ): StoreApi<Preferences> {
   return createPersistedStore<Preferences>(storage, 'preferences', {
     theme: 'system',
+    lockerLayout: 'grid',
   });
 }

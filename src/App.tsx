@@ -24,6 +24,10 @@ export function App({ platform }: { platform: Platform }) {
     return sessionManager.suspendSession;
   }, [platform, services]);
 
+  useEffect(() => {
+    platform.appearance.setColorScheme(theme);
+  }, [platform, theme]);
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

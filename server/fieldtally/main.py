@@ -24,6 +24,8 @@ from fieldtally.locker.router import router as locker_router
 from fieldtally.locker.share_router import router as share_router
 from fieldtally.organization.router import router as organization_router
 from fieldtally.products.router import router as products_router
+from fieldtally.quotations.page_router import router as quotation_page_router
+from fieldtally.quotations.router import router as quotations_router
 from fieldtally.users.router import router as users_router
 
 ROUTERS = [
@@ -37,6 +39,8 @@ ROUTERS = [
     link_router,
     locker_router,
     share_router,
+    quotations_router,
+    quotation_page_router,
     dashboard_router,
     events_router,
 ]

@@ -16,6 +16,7 @@ from fieldtally.core.settings import Settings
 from fieldtally.files.links import remove_expired_links
 from fieldtally.files.service import delete_unattached_files
 from fieldtally.mail.delivery import deliver_messages
+from fieldtally.quotations.outcomes import expire_quotations
 
 Job = Callable[[Resources], Awaitable[None]]
 
@@ -24,6 +25,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     delete_unattached_files: timedelta(hours=1),
     remove_expired_links: timedelta(hours=1),
+    expire_quotations: timedelta(seconds=5),
 }
 
 

@@ -25,6 +25,10 @@ export interface NativeFileSystem extends FileSystem {
   exportFile(file: LocalFile): Promise<string>;
 }
 
+function getExportDirectory(path: FilePath): FilePath {
+  return `cache/exported/${path}`;
+}
+
 export function createFileSystem(fs: FS): NativeFileSystem {
   function getAbsolutePath(path: FilePath): string {
     if (path.split('/').includes('..')) {
@@ -114,7 +118,7 @@ export function createFileSystem(fs: FS): NativeFileSystem {
   async function exportFile(file: LocalFile): Promise<string> {
     // Android's share provider exposes the cache directory only.
     const name = sanitizeFileName(file.name);
-    const path: FilePath = `cache/exported/${file.path}/${name}`;
+    const path: FilePath = `${getExportDirectory(file.path)}/${name}`;
     await copyFile(file.path, path);
     return getUri(path);
   }
@@ -123,7 +127,10 @@ export function createFileSystem(fs: FS): NativeFileSystem {
     hasFile,
     getUri,
     copyFile,
-    removePath,
+    async removePath(path) {
+      await removePath(path);
+      await removePath(getExportDirectory(path));
+    },
     getAbsolutePath,
     getSizeBytes,
     moveFile,

@@ -7,11 +7,12 @@ from fieldtally.core.settings import Settings
 from fieldtally.users.models import User
 from seed.context import SeedContext
 from seed.entries import seed_entries
+from seed.feedback import seed_feedback
 from seed.products import seed_organization, seed_products
 from seed.users import seed_users
 
 # Run in this order, in one transaction. Each may read what the earlier ones added.
-SEED_FUNCTIONS = [seed_users, seed_entries, seed_organization, seed_products]
+SEED_FUNCTIONS = [seed_users, seed_entries, seed_organization, seed_products, seed_feedback]
 
 
 async def seed_empty_database(settings: Settings) -> None:

@@ -17,6 +17,7 @@ from fieldtally.dashboard.router import router as dashboard_router
 from fieldtally.entries.router import router as entries_router
 from fieldtally.events.listener import open_event_hub
 from fieldtally.events.router import router as events_router
+from fieldtally.feedback.router import router as feedback_router
 from fieldtally.files.link_router import router as link_router
 from fieldtally.files.router import router as files_router
 from fieldtally.health.router import router as health_router
@@ -26,6 +27,7 @@ from fieldtally.organization.router import router as organization_router
 from fieldtally.products.router import router as products_router
 from fieldtally.quotations.page_router import router as quotation_page_router
 from fieldtally.quotations.router import router as quotations_router
+from fieldtally.stakeholders.router import router as stakeholders_router
 from fieldtally.users.router import router as users_router
 
 ROUTERS = [
@@ -41,6 +43,8 @@ ROUTERS = [
     share_router,
     quotations_router,
     quotation_page_router,
+    feedback_router,
+    stakeholders_router,
     dashboard_router,
     events_router,
 ]

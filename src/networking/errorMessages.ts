@@ -5,6 +5,7 @@ const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
 const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   offline: "You're offline",
+  cancelled: 'The transfer was cancelled.',
   network: "Can't reach the server. Check your connection and try again.",
   timeout: 'The server took too long to answer. Please try again.',
   unavailable: 'The server is unavailable right now. Try again in a moment.',

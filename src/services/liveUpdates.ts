@@ -19,7 +19,7 @@ const QUERY_ROOTS: Record<string, readonly [string, ...string[]]> = {
   organization: ['organization'],
   product: ['catalog'],
   quote: ['quotations', 'dashboard'],
-  stakeholder: ['stakeholders'],
+  stakeholder: ['stakeholders', 'feedback'],
   user: ['users', 'dashboard'],
 };
 

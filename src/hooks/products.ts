@@ -1,0 +1,89 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { getErrorMessage } from 'src/networking/errorMessages';
+import {
+  createProduct,
+  deleteProduct,
+  type Product,
+  type ProductFilters,
+  type ProductWrite,
+  updateProduct,
+} from 'src/networking/products';
+import { filterProducts } from 'src/offline/catalog';
+import {
+  createCatalogQuery,
+  storeCatalogChanges,
+} from 'src/offline/referenceData';
+import type { ListState } from 'src/utils/listState';
+import type { RecordState } from 'src/utils/recordState';
+
+import { useIsOnline, useSession } from './services';
+import { useQueryRecord } from './useQueryRecord';
+
+/** Lists products by name from the phone's copy of the catalog. */
+export function useProductList({
+  searchText,
+  active,
+}: ProductFilters = {}): ListState<Product> {
+  const isOnline = useIsOnline();
+  const { data, error, isPending, refetch } = useQuery(
+    createCatalogQuery(useSession()),
+  );
+  const items = useMemo(
+    () => filterProducts(data?.products ?? [], { searchText, active }),
+    [data?.products, searchText, active],
+  );
+  return {
+    items,
+    isLoading: isOnline && isPending,
+    errorMessage: isOnline && error ? getErrorMessage(error) : null,
+    isOffline: !isOnline,
+    isLoadingMore: false,
+    loadMore() {},
+    async refresh() {
+      if (isOnline) {
+        await refetch();
+      }
+    },
+  };
+}
+
+export function useProduct(productId: string): RecordState<Product> {
+  const state = useQueryRecord(useQuery(createCatalogQuery(useSession())));
+  const catalog = state.record;
+  const record = catalog?.products.find(({ id }) => id === productId);
+  return { ...state, record, isMissing: catalog !== undefined && !record };
+}
+
+/** Creates a product, or updates the one with `id`. */
+export function useSaveProduct(): UseMutationResult<
+  Product,
+  Error,
+  ProductWrite & { id?: string }
+> {
+  const { client, queryClient } = useSession();
+  return useMutation({
+    mutationFn: ({ id, ...values }) =>
+      id ? updateProduct(client, id, values) : createProduct(client, values),
+    onSuccess: product =>
+      storeCatalogChanges(queryClient, { products: [product], deletedIds: [] }),
+  });
+}
+
+/** The mutation's input is the product id. */
+export function useDeleteProduct(): UseMutationResult<void, Error, string> {
+  const { client, queryClient } = useSession();
+  return useMutation({
+    mutationFn: productId => deleteProduct(client, productId),
+    onSuccess: (_, productId) =>
+      storeCatalogChanges(queryClient, {
+        products: [],
+        deletedIds: [productId],
+      }),
+  });
+}

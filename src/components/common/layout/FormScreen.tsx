@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -28,6 +29,8 @@ export function FormScreen({
   errorMessage,
 }: FormScreenProps) {
   const bottomInset = useBottomInset();
+  // The keyboard covers the tab bar, so the footer rises that much less.
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
@@ -39,7 +42,7 @@ export function FormScreen({
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: bottomInset }}>
+      <KeyboardStickyView offset={{ opened: tabBarHeight + bottomInset }}>
         <ScreenFooter
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
         >

@@ -1,4 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from 'src/components/common/controls/Touchable';
@@ -21,6 +25,7 @@ export function TabBar({
   icons,
 }: TabBarProps) {
   const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function selectTab({ key, name }: { key: string; name: string }) {
     const event = navigation.emit({
@@ -34,7 +39,11 @@ export function TabBar({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'brand' : 'tertiary';

@@ -33,6 +33,11 @@ export type MainParamList = {
   LockerFileForm: { fileId: string };
   ShareForm: { fileId: string };
   ShareHistory: { storageId: string };
+  Products: undefined;
+  /** Without `productId`, the form creates a product. */
+  ProductForm: { productId?: string } | undefined;
+  ProductImport: undefined;
+  Company: undefined;
 };
 
 type StackParamList = AuthParamList & MainParamList;

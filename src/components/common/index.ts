@@ -32,6 +32,7 @@ export { showToast } from './feedback/Toast';
 export { ChoiceField } from './fields/ChoiceField';
 export { DateField } from './fields/DateField';
 export { Field, FieldRow, useFieldStyles } from './fields/Field';
+export { PickerField } from './fields/PickerField';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
 export { FormScreen } from './layout/FormScreen';

@@ -15,5 +15,11 @@ setUpTests();
 // Queries wait for real HTTP round trips, which are slow on a loaded machine.
 configure({ asyncUtilTimeout: 10_000 });
 
+// Responses and socket events arrive at any time, so their state updates cannot
+// be wrapped in `act`. `render`, `fireEvent` and `act` still flush their own.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 // Node 20 has no global WebSocket.
 Object.assign(globalThis, { WebSocket });

@@ -41,6 +41,8 @@ export function usePendingEntryCount(): number {
 interface EntryActions {
   /** Returns the entry as queued. */
   saveEntry(entry: Entry): Entry;
+  /** Changes the latest copy. Has no effect on a deleted entry. */
+  updateEntry(entryId: string, changes: Partial<Entry>): void;
   deleteEntry(entry: Entry): void;
   discardEntryWrite(entryId: string): void;
   /** Has no effect when the entry has a location or was deleted meanwhile. */
@@ -52,6 +54,12 @@ export function useEntryActions(): EntryActions {
   return useMemo(
     () => ({
       saveEntry: entry => saveRevision(entries, entry),
+      updateEntry(entryId, changes) {
+        const entry = entries.findRecord(entryId);
+        if (entry) {
+          saveRevision(entries, { ...entry, ...changes });
+        }
+      },
       deleteEntry: entry => entries.outbox.enqueueWrite('delete', entry),
       discardEntryWrite: entries.outbox.discardWrite,
       fillEntryLocation(entryId, fix) {

@@ -55,15 +55,19 @@ export async function fetchAllPages<
   return { items, nextCursor: null };
 }
 
-/** Keeps one list of `resource` on the phone. A fresh copy is not refetched. */
+/** Keeps a list of `resource` on the phone. A fresh copy is not refetched. */
 export function prefetchList<Item extends Identified, Filters extends object>(
   { client, queryClient }: { client: ApiClient; queryClient: QueryClient },
   resource: Resource<Item, Filters>,
   filters: Filters,
 ): Promise<void> {
   return queryClient.prefetchQuery({
-    // The key omits `filters`, whose dates move, so a new copy replaces the old.
-    queryKey: getListKey(resource.name, {}, 'prefetched'),
+    // The key omits `startAt`, which moves, so a new copy replaces the old.
+    queryKey: getListKey(
+      resource.name,
+      { ...filters, startAt: undefined },
+      'prefetched',
+    ),
     queryFn: async (): Promise<ListData<Item>> => ({
       pages: [
         await fetchAllPages(

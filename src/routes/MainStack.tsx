@@ -7,10 +7,14 @@ import { AccountScreen } from 'src/components/screens/account/Account';
 import { ChangePasswordScreen } from 'src/components/screens/account/ChangePassword';
 import { EntriesReviewScreen } from 'src/components/screens/admin/EntriesReview';
 import { MemberFormScreen } from 'src/components/screens/admin/MemberForm';
+import { QuotesReviewScreen } from 'src/components/screens/admin/QuotesReview';
 import { TeamScreen } from 'src/components/screens/admin/Team';
 import { EntryDetailScreen } from 'src/components/screens/entries/EntryDetail';
 import { EntryFormScreen } from 'src/components/screens/entries/EntryForm';
 import { FileViewerScreen } from 'src/components/screens/files/FileViewer';
+import { FollowUpsScreen } from 'src/components/screens/followUps/FollowUps';
+import { QuotationDetailScreen } from 'src/components/screens/quotations/QuotationDetail';
+import { QuoteBuilderScreen } from 'src/components/screens/quotations/QuoteBuilder';
 import { useCurrentUser } from 'src/hooks/services';
 
 import { MainTabs } from './MainTabs';
@@ -31,13 +35,17 @@ export function MainStack() {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+      <Stack.Screen name="FollowUps" component={FollowUpsScreen} />
+      <Stack.Screen name="QuotationDetail" component={QuotationDetailScreen} />
       <Stack.Screen name="FileViewer" component={FileViewerScreen} />
       <Stack.Group screenOptions={FORM_OPTIONS}>
         <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+        <Stack.Screen name="QuoteBuilder" component={QuoteBuilderScreen} />
       </Stack.Group>
       {isManager && (
         <>
           <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="QuotesReview" component={QuotesReviewScreen} />
           <Stack.Screen name="EntriesReview" component={EntriesReviewScreen} />
           <Stack.Group screenOptions={FORM_OPTIONS}>
             <Stack.Screen name="MemberForm" component={MemberFormScreen} />

@@ -7,6 +7,7 @@ import { type IconName, TabBar } from 'src/components/common';
 import { DashboardScreen } from 'src/components/screens/admin/Dashboard';
 import { EntriesScreen } from 'src/components/screens/entries/Entries';
 import { HomeScreen } from 'src/components/screens/home/Home';
+import { QuotationsScreen } from 'src/components/screens/quotations/Quotations';
 import { useCurrentUser } from 'src/hooks/services';
 
 import type { TabParamList } from './types';
@@ -17,6 +18,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Admin: 'chart-box-outline',
   Home: 'home-outline',
   Entries: 'notebook-outline',
+  Quotes: 'file-document-outline',
 };
 
 function renderTabBar(props: BottomTabBarProps) {
@@ -33,6 +35,7 @@ export function MainTabs() {
       {isManager && <Tabs.Screen name="Admin" component={DashboardScreen} />}
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Entries" component={EntriesScreen} />
+      <Tabs.Screen name="Quotes" component={QuotationsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,7 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { QuotationFilterValues } from 'src/components/screens/quotations/quotationFilters';
+import type { Customer } from 'src/components/screens/quotations/QuoteBuilder/quoteValues';
+import type { Entry } from 'src/networking/entries';
 import type { RemoteFile } from 'src/networking/files';
+import type { PriceReview } from 'src/networking/quotations';
 import type { LocalFile } from 'src/platform';
 
 export type AuthParamList = {
@@ -14,6 +18,7 @@ export type TabParamList = {
   Admin: undefined;
   Home: undefined;
   Entries: undefined;
+  Quotes: undefined;
 };
 
 export type MainParamList = {
@@ -22,7 +27,14 @@ export type MainParamList = {
   ChangePassword: undefined;
   EntryDetail: { entryId: string };
   /** Without `entryId`, the form creates an entry. */
-  EntryForm: { entryId?: string } | undefined;
+  EntryForm:
+    | {
+        entryId?: string;
+        prefill?: Partial<Pick<Entry, 'type' | 'contactName' | 'company'>>;
+        /** The entry whose follow-up is marked done on saving. */
+        answeredEntryId?: string;
+      }
+    | undefined;
   EntriesReview: undefined;
   Team: undefined;
   /** Without `userId`, the form invites a member. */
@@ -38,6 +50,14 @@ export type MainParamList = {
   ProductForm: { productId?: string } | undefined;
   ProductImport: undefined;
   Company: undefined;
+  QuotationDetail: { quotationId: string };
+  /** Without `quotationId`, the builder creates a draft, for `customer` if given. */
+  QuoteBuilder:
+    | { quotationId?: string; customer?: Customer; review?: PriceReview }
+    | undefined;
+  /** The parameters are the initial filters. */
+  QuotesReview: Partial<QuotationFilterValues> | undefined;
+  FollowUps: undefined;
 };
 
 type StackParamList = AuthParamList & MainParamList;

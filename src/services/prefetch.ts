@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import type { ApiClient } from 'src/networking/transport';
 import { prefetchList } from 'src/offline/recordQueries';
 import { entryResource } from 'src/offline/resources/entries';
+import { quotationResource } from 'src/offline/resources/quotations';
 
 const OFFLINE_DAY_COUNT = 90;
 
@@ -16,5 +17,9 @@ export async function prefetchOfflineData(
     ownerId: userId,
     startAt: dayjs().subtract(OFFLINE_DAY_COUNT, 'day').toISOString(),
   };
-  await Promise.all([prefetchList(context, entryResource, ownRecentRecords)]);
+  await Promise.all([
+    prefetchList(context, entryResource, { ownerId: userId, followUp: 'open' }),
+    prefetchList(context, quotationResource, ownRecentRecords),
+    prefetchList(context, entryResource, ownRecentRecords),
+  ]);
 }

@@ -18,6 +18,7 @@ function createRecords() {
     entries: new Table<Schemas['Entry']>(),
     products: new Table<Schemas['Product']>(),
     organizations: new Table<Schemas['Organization']>(),
+    quotations: new Table<Schemas['Quotation']>(),
   };
 }
 

@@ -5,6 +5,7 @@ import { dashboardRoutes } from './dashboard';
 import { entryRoutes } from './entries';
 import { organizationRoutes } from './organization';
 import { productRoutes } from './products';
+import { quotationRoutes } from './quotations';
 import { userRoutes } from './users';
 
 /** The first match wins, so a literal path precedes a parameterised one. */
@@ -14,5 +15,6 @@ export const routes: Route[] = [
   ...entryRoutes,
   ...organizationRoutes,
   ...productRoutes,
+  ...quotationRoutes,
   ...userRoutes,
 ];

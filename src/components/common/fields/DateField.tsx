@@ -1,17 +1,13 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
-import { Touchable } from 'src/components/common/controls/Touchable';
-import { Icon } from 'src/components/common/display/Icon';
-import { Text } from 'src/components/common/display/Text';
 import { DatePickerSheet } from 'src/components/common/sheets/DatePickerSheet';
 import type { DatePickerProps } from 'src/platform';
-import { spacing } from 'src/theme';
 import { formatDate, formatDayTime, formatIsoDay } from 'src/utils/dates';
 
-import { type BoundFieldProps, Field, useFieldStyles } from './Field';
+import type { BoundFieldProps } from './Field';
+import { PickerField } from './PickerField';
 
 const MODES = {
   date: {
@@ -38,36 +34,25 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
-  placeholder = 'Select',
+  placeholder,
   ...pickerProps
 }: DateFieldProps<Values, Output>) {
-  const fieldStyles = useFieldStyles();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const { icon, formatValue, serializeDate } = MODES[pickerProps.mode];
   const value: string | null = field.value;
-  const valueText = value ? formatValue(value) : placeholder;
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <Touchable
-        aria-label={`${label}: ${valueText}`}
+    <>
+      <PickerField
+        label={label}
+        hint={hint}
+        errorMessage={fieldState.error?.message}
+        valueText={value ? formatValue(value) : ''}
+        placeholder={placeholder}
+        icon={icon}
+        isOpen={isOpen}
         onPress={() => setIsOpen(true)}
-        style={[
-          fieldStyles.box,
-          styles.box,
-          isOpen && fieldStyles.focused,
-          fieldState.invalid && fieldStyles.invalid,
-        ]}
-      >
-        <Text
-          variant="body"
-          numberOfLines={1}
-          style={[fieldStyles.value, !value && fieldStyles.placeholder]}
-        >
-          {valueText}
-        </Text>
-        <Icon name={icon} size="md" />
-      </Touchable>
+      />
       <DatePickerSheet
         {...pickerProps}
         title={label}
@@ -76,10 +61,6 @@ export function DateField<Values extends FieldValues, Output>({
         value={value ? dayjs(value).toDate() : new Date()}
         onChange={date => field.onChange(serializeDate(date))}
       />
-    </Field>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { gap: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.md },
-});

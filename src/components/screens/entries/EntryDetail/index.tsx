@@ -20,6 +20,7 @@ import { useCurrentUser } from 'src/hooks/services';
 import type { Entry } from 'src/networking/entries';
 import type { ScreenProps } from 'src/routes/types';
 import { formatDay, formatDayTime } from 'src/utils/dates';
+import { joinParts } from 'src/utils/text';
 
 import { EntryFooter } from './components/EntryFooter';
 
@@ -31,6 +32,13 @@ function formatLocation({ lat, lng }: NonNullable<Entry['location']>): string {
   return `${latitude}° ${lat < 0 ? 'S' : 'N'}, ${longitude}° ${
     lng < 0 ? 'W' : 'E'
   }`;
+}
+
+function formatFollowUp({ followUpAt, followUpDoneAt }: Entry): string {
+  if (!followUpAt) {
+    return 'None';
+  }
+  return joinParts(formatDay(followUpAt), followUpDoneAt && 'Done');
 }
 
 function EntryDetail({ entry }: { entry: Entry }) {
@@ -79,7 +87,7 @@ function EntryDetail({ entry }: { entry: Entry }) {
         <DetailRow
           icon="calendar-check-outline"
           label="Follow-up"
-          value={entry.followUpAt ? formatDay(entry.followUpAt) : 'None'}
+          value={formatFollowUp(entry)}
         />
         <DetailRow
           icon="map-marker-outline"

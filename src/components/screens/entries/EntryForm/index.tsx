@@ -17,11 +17,16 @@ import type { ScreenProps } from 'src/routes/types';
 import { FollowUpField } from './components/FollowUpField';
 import { LocationNote } from './components/LocationNote';
 import { ENTRY_LABELS, MAX_NOTES_LENGTH } from './schema';
-import { useEntryForm } from './useEntryForm';
+import { type EntryFormParameters, useEntryForm } from './useEntryForm';
 
-function EntryForm({ entry }: { entry?: Entry }) {
+interface EntryFormProps {
+  entry?: Entry;
+  parameters?: EntryFormParameters;
+}
+
+function EntryForm({ entry, parameters }: EntryFormProps) {
   const { form, hasRestoredDraft, discardDraft, submit, errorMessage } =
-    useEntryForm(entry);
+    useEntryForm(entry, parameters);
   const { control, setFocus } = form;
   const title = entry ? 'Edit entry' : 'New entry';
 
@@ -89,5 +94,9 @@ function SavedEntryForm({ entryId }: { entryId: string }) {
 
 export function EntryFormScreen({ route }: ScreenProps<'EntryForm'>) {
   const entryId = route.params?.entryId;
-  return entryId ? <SavedEntryForm entryId={entryId} /> : <EntryForm />;
+  return entryId ? (
+    <SavedEntryForm entryId={entryId} />
+  ) : (
+    <EntryForm parameters={route.params} />
+  );
 }

@@ -21,6 +21,8 @@ import {
 } from './entryValues';
 import { ENTRY_LABELS, entrySchema, type EntryValues } from './schema';
 
+export type EntryFormParameters = ScreenProps<'EntryForm'>['route']['params'];
+
 interface LocationRequest {
   fix: LocationFix | null;
   result: Promise<LocationFix | null>;
@@ -43,16 +45,20 @@ function useLocationRequest(isEnabled: boolean) {
 /** Edits `savedEntry`, or creates an entry without it. */
 export function useEntryForm(
   savedEntry: Entry | undefined,
+  { prefill, answeredEntryId }: EntryFormParameters = {},
 ): DraftedForm<EntryValues> & FormSubmission {
   const navigation = useNavigation<ScreenProps<'EntryForm'>['navigation']>();
   const user = useCurrentUser();
-  const { saveEntry, fillEntryLocation } = useEntryActions();
-  const [blankEntry] = useState(() => createBlankEntry(user));
+  const { saveEntry, updateEntry, fillEntryLocation } = useEntryActions();
+  const [blankEntry] = useState(() => ({
+    ...createBlankEntry(user),
+    ...prefill,
+  }));
   const entry = savedEntry ?? blankEntry;
   const locationRequest = useLocationRequest(!savedEntry);
   const refusal = useEntryWrite(entry.id)?.refusal;
   const draftedForm = useDraftedForm({
-    formKey: `entry.${savedEntry?.id ?? 'new'}`,
+    formKey: `entry.${savedEntry?.id ?? JSON.stringify(prefill ?? {})}`,
     schema: entrySchema,
     initialValues: getEntryValues(entry),
   });
@@ -69,9 +75,14 @@ export function useEntryForm(
       location: entry.location ?? request?.fix ?? null,
     });
     request?.result.then(fix => fix && fillEntryLocation(id, fix));
+    if (answeredEntryId) {
+      updateEntry(answeredEntryId, {
+        followUpDoneAt: new Date().toISOString(),
+      });
+    }
     removeDraft();
     showToast('Entry saved');
-    if (id === savedEntry?.id) {
+    if (prefill || id === savedEntry?.id) {
       navigation.goBack();
     } else {
       navigation.popTo('Tabs', { screen: 'Entries' });

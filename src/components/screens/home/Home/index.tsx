@@ -2,14 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { ScrollScreen, ShortcutRow, TabHeader } from 'src/components/common';
+import { isFollowUpDue } from 'src/components/screens/followUps/followUpStatus';
+import { useFollowUps } from 'src/components/screens/followUps/useFollowUps';
+import { RecentQuotations } from 'src/components/screens/quotations/RecentQuotations';
 import { AccountButton } from 'src/components/screens/shared/AccountButton';
 import { ConnectionBanner } from 'src/components/screens/shared/ConnectionBanner';
 import { useEntryList } from 'src/hooks/entries';
 import { useCurrentUser } from 'src/hooks/services';
 import { useNow } from 'src/hooks/useNow';
+import { useRefreshAll } from 'src/hooks/useRefreshAll';
 import { formatLongDay, getRecentDayRange } from 'src/utils/dates';
 import { getFirstName } from 'src/utils/text';
 
+import { DueFollowUps } from './components/DueFollowUps';
 import { LocationExplanation } from './components/LocationExplanation';
 import { TodayCard } from './components/TodayCard';
 import { getGreeting, SUMMARY_DAY_COUNT } from './homeSummary';
@@ -23,10 +28,12 @@ export function HomeScreen() {
     useMemo(() => ({ ownerId, startAt, endAt }), [ownerId, startAt, endAt]),
     { mode: 'complete' },
   );
+  const followUps = useFollowUps().items;
+  const refreshAll = useRefreshAll();
 
   return (
     <ScrollScreen
-      onRefresh={entries.refresh}
+      onRefresh={refreshAll}
       header={
         <TabHeader
           caption={formatLongDay(now)}
@@ -37,9 +44,12 @@ export function HomeScreen() {
     >
       <ConnectionBanner
         errorMessage={entries.errorMessage}
-        onRetry={entries.refresh}
+        onRetry={refreshAll}
       />
-      <TodayCard entries={entries} />
+      <TodayCard
+        entries={entries}
+        dueFollowUpCount={followUps.filter(isFollowUpDue).length}
+      />
       <ShortcutRow
         shortcuts={[
           {
@@ -48,9 +58,17 @@ export function HomeScreen() {
             tone: 'brand',
             onPress: () => navigation.navigate('EntryForm'),
           },
+          {
+            label: 'New quote',
+            icon: 'file-plus-outline',
+            tone: 'info',
+            onPress: () => navigation.navigate('QuoteBuilder'),
+          },
         ]}
       />
       <LocationExplanation />
+      <DueFollowUps followUps={followUps} />
+      <RecentQuotations />
     </ScrollScreen>
   );
 }

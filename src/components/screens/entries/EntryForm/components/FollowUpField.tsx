@@ -16,7 +16,7 @@ import {
 import {
   getFollowUpInstant,
   getFollowUpPresets,
-} from 'src/components/screens/entries/followUpDates';
+} from 'src/components/screens/followUps/followUpDates';
 import { formatShortDate } from 'src/utils/dates';
 
 export function FollowUpField({ control }: { control: Control<EntryValues> }) {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { HeroCard, HeroChip, HeroChipRow, Text } from 'src/components/common';
 import { countEntriesPerDay } from 'src/components/screens/home/Home/homeSummary';
+import { QuotedThisMonthChips } from 'src/components/screens/quotations/QuotedThisMonthChips';
 import type { Entry } from 'src/networking/entries';
 import { createThemedStyles, radii, spacing } from 'src/theme';
 import type { ListState } from 'src/utils/listState';
@@ -30,12 +31,16 @@ function DayBars({ counts }: { counts: readonly number[] }) {
   );
 }
 
-/** `entries` are the user's entries of the last seven days. */
-export function TodayCard({ entries }: { entries: ListState<Entry> }) {
+interface TodayCardProps {
+  /** The user's entries of the last seven days. */
+  entries: ListState<Entry>;
+  dueFollowUpCount: number;
+}
+
+export function TodayCard({ entries, dueFollowUpCount }: TodayCardProps) {
   const styles = useStyles();
   const counts = countEntriesPerDay(entries.items);
   const todayCount = counts.at(-1) ?? 0;
-  const weekCount = formatCount(entries.items.length, 'entry', 'entries');
   return (
     <HeroCard overline="Today">
       <View style={styles.summary}>
@@ -54,7 +59,8 @@ export function TodayCard({ entries }: { entries: ListState<Entry> }) {
         <DayBars counts={counts} />
       </View>
       <HeroChipRow>
-        <HeroChip label={`${weekCount} in 7 days`} />
+        <HeroChip label={`${formatCount(dueFollowUpCount, 'follow-up')} due`} />
+        <QuotedThisMonthChips />
       </HeroChipRow>
     </HeroCard>
   );

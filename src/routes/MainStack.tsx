@@ -13,6 +13,11 @@ import { EntryDetailScreen } from 'src/components/screens/entries/EntryDetail';
 import { EntryFormScreen } from 'src/components/screens/entries/EntryForm';
 import { FileViewerScreen } from 'src/components/screens/files/FileViewer';
 import { FollowUpsScreen } from 'src/components/screens/followUps/FollowUps';
+import { LockerFileDetailScreen } from 'src/components/screens/locker/LockerFileDetail';
+import { LockerFileFormScreen } from 'src/components/screens/locker/LockerFileForm';
+import { LockerUploadScreen } from 'src/components/screens/locker/LockerUpload';
+import { ShareFormScreen } from 'src/components/screens/locker/ShareForm';
+import { ShareHistoryScreen } from 'src/components/screens/locker/ShareHistory';
 import { QuotationDetailScreen } from 'src/components/screens/quotations/QuotationDetail';
 import { QuoteBuilderScreen } from 'src/components/screens/quotations/QuoteBuilder';
 import { useCurrentUser } from 'src/hooks/services';
@@ -35,11 +40,19 @@ export function MainStack() {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+      <Stack.Screen name="ShareHistory" component={ShareHistoryScreen} />
+      <Stack.Screen
+        name="LockerFileDetail"
+        component={LockerFileDetailScreen}
+      />
       <Stack.Screen name="FollowUps" component={FollowUpsScreen} />
       <Stack.Screen name="QuotationDetail" component={QuotationDetailScreen} />
       <Stack.Screen name="FileViewer" component={FileViewerScreen} />
       <Stack.Group screenOptions={FORM_OPTIONS}>
         <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+        <Stack.Screen name="ShareForm" component={ShareFormScreen} />
+        <Stack.Screen name="LockerFileForm" component={LockerFileFormScreen} />
+        <Stack.Screen name="LockerUpload" component={LockerUploadScreen} />
         <Stack.Screen name="QuoteBuilder" component={QuoteBuilderScreen} />
       </Stack.Group>
       {isManager && (

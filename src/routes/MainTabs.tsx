@@ -7,6 +7,7 @@ import { type IconName, TabBar } from 'src/components/common';
 import { DashboardScreen } from 'src/components/screens/admin/Dashboard';
 import { EntriesScreen } from 'src/components/screens/entries/Entries';
 import { HomeScreen } from 'src/components/screens/home/Home';
+import { LockerScreen } from 'src/components/screens/locker/Locker';
 import { QuotationsScreen } from 'src/components/screens/quotations/Quotations';
 import { useCurrentUser } from 'src/hooks/services';
 
@@ -19,6 +20,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Home: 'home-outline',
   Entries: 'notebook-outline',
   Quotes: 'file-document-outline',
+  Locker: 'folder-outline',
 };
 
 function renderTabBar(props: BottomTabBarProps) {
@@ -36,6 +38,7 @@ export function MainTabs() {
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Entries" component={EntriesScreen} />
       <Tabs.Screen name="Quotes" component={QuotationsScreen} />
+      <Tabs.Screen name="Locker" component={LockerScreen} />
     </Tabs.Navigator>
   );
 }

@@ -19,6 +19,7 @@ export type TabParamList = {
   Home: undefined;
   Entries: undefined;
   Quotes: undefined;
+  Locker: undefined;
 };
 
 export type MainParamList = {

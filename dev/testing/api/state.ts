@@ -1,3 +1,5 @@
+import type { StoredFileRecord } from 'dev/testing/fileFactories';
+
 import type { Schemas } from './route';
 
 /** Records by id. */
@@ -19,6 +21,9 @@ function createRecords() {
     products: new Table<Schemas['Product']>(),
     organizations: new Table<Schemas['Organization']>(),
     quotations: new Table<Schemas['Quotation']>(),
+    files: new Table<StoredFileRecord>(),
+    lockerFiles: new Table<Schemas['LockerFile']>(),
+    shares: new Table<Schemas['Share']>(),
   };
 }
 

@@ -3,6 +3,8 @@ import type { Route } from 'dev/testing/api/route';
 import { authRoutes } from './auth';
 import { dashboardRoutes } from './dashboard';
 import { entryRoutes } from './entries';
+import { fileRoutes } from './files';
+import { lockerRoutes } from './locker';
 import { organizationRoutes } from './organization';
 import { productRoutes } from './products';
 import { quotationRoutes } from './quotations';
@@ -16,5 +18,7 @@ export const routes: Route[] = [
   ...organizationRoutes,
   ...productRoutes,
   ...quotationRoutes,
+  ...fileRoutes,
+  ...lockerRoutes,
   ...userRoutes,
 ];

@@ -64,6 +64,12 @@ export function HomeScreen() {
             tone: 'info',
             onPress: () => navigation.navigate('QuoteBuilder'),
           },
+          {
+            label: 'Locker',
+            icon: 'folder-outline',
+            tone: 'violet',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Locker' }),
+          },
         ]}
       />
       <LocationExplanation />

@@ -5,12 +5,22 @@ import {
 
 import { AccountScreen } from 'src/components/screens/account/Account';
 import { ChangePasswordScreen } from 'src/components/screens/account/ChangePassword';
+import { CompanyScreen } from 'src/components/screens/admin/Company';
 import { EntriesReviewScreen } from 'src/components/screens/admin/EntriesReview';
+import { FeedbackReviewScreen } from 'src/components/screens/admin/FeedbackReview';
 import { MemberFormScreen } from 'src/components/screens/admin/MemberForm';
+import { ProductFormScreen } from 'src/components/screens/admin/ProductForm';
+import { ProductImportScreen } from 'src/components/screens/admin/ProductImport';
+import { ProductsScreen } from 'src/components/screens/admin/Products';
 import { QuotesReviewScreen } from 'src/components/screens/admin/QuotesReview';
+import { StakeholderFormScreen } from 'src/components/screens/admin/StakeholderForm';
+import { StakeholdersScreen } from 'src/components/screens/admin/Stakeholders';
 import { TeamScreen } from 'src/components/screens/admin/Team';
 import { EntryDetailScreen } from 'src/components/screens/entries/EntryDetail';
 import { EntryFormScreen } from 'src/components/screens/entries/EntryForm';
+import { FeedbackScreen } from 'src/components/screens/feedback/Feedback';
+import { FeedbackDetailScreen } from 'src/components/screens/feedback/FeedbackDetail';
+import { FeedbackFormScreen } from 'src/components/screens/feedback/FeedbackForm';
 import { FileViewerScreen } from 'src/components/screens/files/FileViewer';
 import { FollowUpsScreen } from 'src/components/screens/followUps/FollowUps';
 import { LockerFileDetailScreen } from 'src/components/screens/locker/LockerFileDetail';
@@ -40,6 +50,7 @@ export function MainStack() {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+      <Stack.Screen name="FeedbackDetail" component={FeedbackDetailScreen} />
       <Stack.Screen name="ShareHistory" component={ShareHistoryScreen} />
       <Stack.Screen
         name="LockerFileDetail"
@@ -50,6 +61,7 @@ export function MainStack() {
       <Stack.Screen name="FileViewer" component={FileViewerScreen} />
       <Stack.Group screenOptions={FORM_OPTIONS}>
         <Stack.Screen name="EntryForm" component={EntryFormScreen} />
+        <Stack.Screen name="FeedbackForm" component={FeedbackFormScreen} />
         <Stack.Screen name="ShareForm" component={ShareFormScreen} />
         <Stack.Screen name="LockerFileForm" component={LockerFileFormScreen} />
         <Stack.Screen name="LockerUpload" component={LockerUploadScreen} />
@@ -58,10 +70,27 @@ export function MainStack() {
       {isManager && (
         <>
           <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="Stakeholders" component={StakeholdersScreen} />
+          <Stack.Screen
+            name="FeedbackReview"
+            component={FeedbackReviewScreen}
+          />
+          <Stack.Screen name="Feedback" component={FeedbackScreen} />
+          <Stack.Screen name="Company" component={CompanyScreen} />
+          <Stack.Screen name="Products" component={ProductsScreen} />
           <Stack.Screen name="QuotesReview" component={QuotesReviewScreen} />
           <Stack.Screen name="EntriesReview" component={EntriesReviewScreen} />
           <Stack.Group screenOptions={FORM_OPTIONS}>
             <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+            <Stack.Screen
+              name="StakeholderForm"
+              component={StakeholderFormScreen}
+            />
+            <Stack.Screen
+              name="ProductImport"
+              component={ProductImportScreen}
+            />
+            <Stack.Screen name="ProductForm" component={ProductFormScreen} />
           </Stack.Group>
         </>
       )}

@@ -6,6 +6,7 @@ import {
 import { type IconName, TabBar } from 'src/components/common';
 import { DashboardScreen } from 'src/components/screens/admin/Dashboard';
 import { EntriesScreen } from 'src/components/screens/entries/Entries';
+import { FeedbackScreen } from 'src/components/screens/feedback/Feedback';
 import { HomeScreen } from 'src/components/screens/home/Home';
 import { LockerScreen } from 'src/components/screens/locker/Locker';
 import { QuotationsScreen } from 'src/components/screens/quotations/Quotations';
@@ -21,6 +22,7 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Entries: 'notebook-outline',
   Quotes: 'file-document-outline',
   Locker: 'folder-outline',
+  Feedback: 'message-alert-outline',
 };
 
 function renderTabBar(props: BottomTabBarProps) {
@@ -39,6 +41,7 @@ export function MainTabs() {
       <Tabs.Screen name="Entries" component={EntriesScreen} />
       <Tabs.Screen name="Quotes" component={QuotationsScreen} />
       <Tabs.Screen name="Locker" component={LockerScreen} />
+      {!isManager && <Tabs.Screen name="Feedback" component={FeedbackScreen} />}
     </Tabs.Navigator>
   );
 }

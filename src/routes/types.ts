@@ -4,9 +4,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { QuotationFilterValues } from 'src/components/screens/quotations/quotationFilters';
 import type { Customer } from 'src/components/screens/quotations/QuoteBuilder/quoteValues';
 import type { Entry } from 'src/networking/entries';
+import type { FeedbackKind, FeedbackStatus } from 'src/networking/feedback';
 import type { RemoteFile } from 'src/networking/files';
 import type { PriceReview } from 'src/networking/quotations';
+import type { ProductReference } from 'src/networking/stakeholders';
 import type { LocalFile } from 'src/platform';
+import type { DateRange } from 'src/utils/dates';
 
 export type AuthParamList = {
   SignIn: undefined;
@@ -20,6 +23,7 @@ export type TabParamList = {
   Entries: undefined;
   Quotes: undefined;
   Locker: undefined;
+  Feedback: undefined;
 };
 
 export type MainParamList = {
@@ -59,6 +63,25 @@ export type MainParamList = {
   /** The parameters are the initial filters. */
   QuotesReview: Partial<QuotationFilterValues> | undefined;
   FollowUps: undefined;
+  /** A tab for salespeople, and a pushed screen for managers. */
+  Feedback: undefined;
+  FeedbackDetail: { feedbackId: string };
+  FeedbackForm: { feedbackId: string };
+  /** The parameters are the initial filters. */
+  FeedbackReview:
+    | {
+        status?: FeedbackStatus;
+        kind?: FeedbackKind;
+        productId?: string;
+        ownerId?: string;
+        dateRange?: DateRange;
+      }
+    | undefined;
+  Stakeholders: undefined;
+  /** Without `stakeholderId`, the form creates one, with `product` selected. */
+  StakeholderForm:
+    | { stakeholderId?: string; product?: ProductReference }
+    | undefined;
 };
 
 type StackParamList = AuthParamList & MainParamList;

@@ -12,18 +12,25 @@ import {
   type CollectionContext,
   createCollection,
 } from 'src/offline/collection';
+import {
+  createFeedbackCollection,
+  type FeedbackCollection,
+} from 'src/offline/feedback/feedbackCollection';
 import { entryResource } from 'src/offline/resources/entries';
 import { quotationResource } from 'src/offline/resources/quotations';
+import type { FileSystem } from 'src/platform';
 
 /** Every resource that can be written offline. */
 export type Collections = {
   entries: Collection<Entry, EntryFilters>;
   quotations: Collection<Quotation, QuotationFilters>;
+  feedback: FeedbackCollection;
 };
 
 export function createCollections(
   context: CollectionContext,
   client: ApiClient,
+  fileSystem: FileSystem,
 ): Collections {
   return {
     entries: createCollection(context, entryResource, {
@@ -34,5 +41,6 @@ export function createCollections(
       putRecord: quotation => putQuotation(client, quotation),
       deleteRecord: quotationId => deleteQuotation(client, quotationId),
     }),
+    feedback: createFeedbackCollection(context, client, fileSystem),
   };
 }

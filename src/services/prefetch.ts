@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import type { ApiClient } from 'src/networking/transport';
 import { prefetchList } from 'src/offline/recordQueries';
 import { entryResource } from 'src/offline/resources/entries';
+import { feedbackResource } from 'src/offline/resources/feedback';
 import { lockerResource } from 'src/offline/resources/locker';
 import { quotationResource } from 'src/offline/resources/quotations';
 
@@ -19,6 +20,7 @@ export async function prefetchOfflineData(
     startAt: dayjs().subtract(OFFLINE_DAY_COUNT, 'day').toISOString(),
   };
   await Promise.all([
+    prefetchList(context, feedbackResource, ownRecentRecords),
     prefetchList(context, lockerResource, {}),
     prefetchList(context, entryResource, { ownerId: userId, followUp: 'open' }),
     prefetchList(context, quotationResource, ownRecentRecords),

@@ -95,6 +95,7 @@ export async function openSession({
   const collections = createCollections(
     { userId, storage, queryClient, refetcher },
     client,
+    platform.fileSystem,
   );
   const outboxes = Object.values(collections).map(({ outbox }) => outbox);
   const fileCaches = createFileCaches(platform, client);

@@ -24,6 +24,8 @@ function createRecords() {
     files: new Table<StoredFileRecord>(),
     lockerFiles: new Table<Schemas['LockerFile']>(),
     shares: new Table<Schemas['Share']>(),
+    feedback: new Table<Schemas['Feedback']>(),
+    stakeholders: new Table<Schemas['Stakeholder']>(),
   };
 }
 

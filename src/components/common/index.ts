@@ -38,6 +38,7 @@ export { TextField } from './fields/TextField';
 export { FormScreen } from './layout/FormScreen';
 export { RecordView } from './layout/RecordView';
 export { Screen } from './layout/Screen';
+export { ScreenFooter } from './layout/ScreenFooter';
 export { ScreenHeader, TabHeader } from './layout/ScreenHeader';
 export { ScrollScreen } from './layout/ScrollScreen';
 export { TabBar } from './layout/TabBar';

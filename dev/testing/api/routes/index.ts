@@ -3,11 +3,13 @@ import type { Route } from 'dev/testing/api/route';
 import { authRoutes } from './auth';
 import { dashboardRoutes } from './dashboard';
 import { entryRoutes } from './entries';
+import { feedbackRoutes } from './feedback';
 import { fileRoutes } from './files';
 import { lockerRoutes } from './locker';
 import { organizationRoutes } from './organization';
 import { productRoutes } from './products';
 import { quotationRoutes } from './quotations';
+import { stakeholderRoutes } from './stakeholders';
 import { userRoutes } from './users';
 
 /** The first match wins, so a literal path precedes a parameterised one. */
@@ -20,5 +22,7 @@ export const routes: Route[] = [
   ...quotationRoutes,
   ...fileRoutes,
   ...lockerRoutes,
+  ...feedbackRoutes,
+  ...stakeholderRoutes,
   ...userRoutes,
 ];

@@ -70,6 +70,12 @@ export function HomeScreen() {
             tone: 'violet',
             onPress: () => navigation.navigate('Tabs', { screen: 'Locker' }),
           },
+          {
+            label: 'Feedback',
+            icon: 'message-alert-outline',
+            tone: 'warning',
+            onPress: () => navigation.navigate('Feedback'),
+          },
         ]}
       />
       <LocationExplanation />

@@ -39,30 +39,35 @@ def normalize_file_name(name: str) -> str:
     return path.stem[:MAX_STEM_LENGTH] + path.suffix
 
 
-def measure_content(source: BinaryIO) -> int:
+def measure_content(source: BinaryIO, max_bytes: int = MAX_FILE_BYTES) -> int:
     size_bytes = source.seek(0, os.SEEK_END)
     if size_bytes == 0:
         raise ApiError(ErrorCode.EMPTY_FILE, "The file is empty.")
-    if size_bytes > MAX_FILE_BYTES:
-        message = f"The file has {size_bytes} bytes; the limit is {MAX_FILE_BYTES}."
+    if size_bytes > max_bytes:
+        message = f"The file has {size_bytes} bytes; the limit is {max_bytes}."
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, message)
     return size_bytes
 
 
-async def store_file(
-    session: AsyncSession, settings: Settings, *, uploader: User, name: str, source: BinaryIO
-) -> StoredFile:
-    """Validate `source` and store it as an unattached file. Commits `session`."""
+async def inspect_file(*, uploader: User, name: str, source: BinaryIO) -> StoredFile:
+    """Validate `source` and return its unsaved record."""
     name = normalize_file_name(name)
     size_bytes = measure_content(source)
     file_format = await asyncio.to_thread(detect_format, name, source)
-    stored_file = StoredFile(
+    return StoredFile(
         uploader_id=uploader.id,
         name=name,
         mime_type=file_format.mime_type,
         kind=file_format.kind,
         size_bytes=size_bytes,
     )
+
+
+async def store_file(
+    session: AsyncSession, settings: Settings, *, uploader: User, name: str, source: BinaryIO
+) -> StoredFile:
+    """Validate `source` and store it as an unattached file. Commits `session`."""
+    stored_file = await inspect_file(uploader=uploader, name=name, source=source)
     session.add(stored_file)
     await session.commit()
     try:

@@ -1,5 +1,8 @@
 """Receives a multipart upload. The body is spooled to an anonymous temporary file."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from fastapi import Request
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import FormData, UploadFile
@@ -9,7 +12,7 @@ from fieldtally.core.body_limit import set_body_limit
 from fieldtally.core.errors import FieldErrorCode, InvalidFieldsError
 from fieldtally.core.settings import Settings
 from fieldtally.files.models import StoredFile
-from fieldtally.files.service import MAX_FILE_BYTES, store_file
+from fieldtally.files.service import MAX_FILE_BYTES, measure_content, store_file
 from fieldtally.files.storage import convert_storage_errors
 from fieldtally.files.thumbnails import create_thumbnail
 from fieldtally.users.models import User
@@ -32,10 +35,10 @@ UPLOAD_REQUEST_BODY = {
 }
 
 
-async def read_form(request: Request) -> FormData:
+async def read_form(request: Request, max_bytes: int) -> FormData:
     # Any other form encoding would be parsed in memory, so it keeps the default limit.
     if request.headers.get("content-type", "").startswith("multipart/form-data"):
-        set_body_limit(request, MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
+        set_body_limit(request, max_bytes + MULTIPART_OVERHEAD_BYTES)
     try:
         with convert_storage_errors():
             return await request.form(max_files=1, max_fields=MAX_FIELD_COUNT)
@@ -43,20 +46,30 @@ async def read_form(request: Request) -> FormData:
         raise InvalidFieldsError({"file": FieldErrorCode.INVALID}) from error
 
 
-async def receive_upload(
-    request: Request, session: AsyncSession, settings: Settings, *, user: User
-) -> StoredFile:
-    # Releases the connection for the duration of the transfer.
+@asynccontextmanager
+async def open_upload(
+    request: Request, session: AsyncSession, *, max_bytes: int
+) -> AsyncIterator[UploadFile]:
+    """Yield the field `file`. Commits `session`, so that the transfer holds no connection."""
     await session.commit()
-    form = await read_form(request)
+    form = await read_form(request, max_bytes)
     try:
         upload = form.get("file")
         if not isinstance(upload, UploadFile):
             raise InvalidFieldsError({"file": FieldErrorCode.REQUIRED})
+        measure_content(upload.file, max_bytes)
+        await upload.seek(0)
+        yield upload
+    finally:
+        await form.close()
+
+
+async def receive_upload(
+    request: Request, session: AsyncSession, settings: Settings, *, user: User
+) -> StoredFile:
+    async with open_upload(request, session, max_bytes=MAX_FILE_BYTES) as upload:
         stored_file = await store_file(
             session, settings, uploader=user, name=upload.filename or "", source=upload.file
         )
-    finally:
-        await form.close()
     stored_file.has_thumbnail = await create_thumbnail(settings, stored_file)
     return stored_file

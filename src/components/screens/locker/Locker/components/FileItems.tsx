@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { Icon, ListRow, Text, Touchable } from 'src/components/common';
+import { FileCover } from 'src/components/screens/locker/components/FileCover';
+import { getFileAppearance } from 'src/components/screens/shared/FileIcon';
+import { useThumbnailUri } from 'src/hooks/files';
+import type { LockerFile } from 'src/networking/locker';
+import { radii, sizes, spacing, useTheme } from 'src/theme';
+import { formatDay } from 'src/utils/dates';
+import { formatFileSize, splitFileName } from 'src/utils/files';
+import { joinParts } from 'src/utils/text';
+
+const COVER_ASPECT_RATIO = 1.5;
+
+function useOpenDetail(file: LockerFile): () => void {
+  const navigation = useNavigation();
+  return () => navigation.navigate('LockerFileDetail', { fileId: file.id });
+}
+
+function getTypeLabel(file: LockerFile): string {
+  return splitFileName(file.name).extension.toUpperCase();
+}
+
+function getCaption(file: LockerFile): string {
+  return joinParts(formatFileSize(file.sizeBytes), file.tags.join(', '));
+}
+
+export function FileCard({ file }: { file: LockerFile }) {
+  return (
+    <Touchable
+      aria-label={joinParts(file.title, getTypeLabel(file), getCaption(file))}
+      feedback="highlight"
+      onPress={useOpenDetail(file)}
+      style={styles.card}
+    >
+      <FileCover file={file} style={styles.cover} />
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={2}>
+          {file.title}
+        </Text>
+        <Text variant="caption" color="tertiary" numberOfLines={1}>
+          {getCaption(file)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function RowThumbnail({ file }: { file: LockerFile }) {
+  const { colors } = useTheme();
+  const uri = useThumbnailUri(file);
+  const { icon, tone } = getFileAppearance(file.name);
+  return (
+    <View
+      aria-hidden
+      style={[styles.thumbnail, { backgroundColor: colors.tint[tone] }]}
+    >
+      {uri ? (
+        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name={icon} color={tone} />
+      )}
+    </View>
+  );
+}
+
+export function FileRow({ file }: { file: LockerFile }) {
+  return (
+    <ListRow
+      title={file.title}
+      subtitle={joinParts(getTypeLabel(file), getCaption(file))}
+      leading={<RowThumbnail file={file} />}
+      trailing={formatDay(file.createdAt)}
+      onPress={useOpenDetail(file)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: spacing.sm },
+  cover: { aspectRatio: COVER_ASPECT_RATIO },
+  texts: { padding: spacing.xs, paddingTop: spacing.sm },
+  thumbnail: {
+    width: sizes.control,
+    height: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.thumbnail,
+  },
+});

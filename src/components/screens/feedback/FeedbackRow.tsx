@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { Badge, IconCircle, ListRow } from 'src/components/common';
+import { SyncBadge } from 'src/components/screens/shared/SyncStatus';
+import { useAttachmentUpload, useFeedbackWrite } from 'src/hooks/feedback';
+import type { Feedback } from 'src/networking/feedback';
+import { formatDay } from 'src/utils/dates';
+import { joinParts } from 'src/utils/text';
+
+import { FEEDBACK_KINDS, FEEDBACK_STATUSES } from './feedbackOptions';
+
+interface FeedbackRowProps {
+  feedback: Feedback;
+  showsOwner?: boolean;
+  control?: ReactNode;
+}
+
+export function FeedbackRow({
+  feedback,
+  showsOwner,
+  control,
+}: FeedbackRowProps) {
+  const navigation = useNavigation();
+  const write = useFeedbackWrite(feedback.id);
+  const upload = useAttachmentUpload(feedback);
+  const kind = FEEDBACK_KINDS[feedback.kind];
+  const status = FEEDBACK_STATUSES[feedback.status];
+  return (
+    <ListRow
+      leading={<IconCircle icon={kind.icon} tone={kind.tone} />}
+      title={feedback.customerName}
+      subtitle={joinParts(
+        feedback.productName,
+        feedback.description.replace(/\s+/g, ' '),
+      )}
+      subtitleLineCount={2}
+      footer={
+        <>
+          {write ? (
+            <SyncBadge write={write} />
+          ) : (
+            <Badge label={status.label} tone={status.tone} />
+          )}
+          {upload && (
+            <Badge
+              label={`Uploading ${Math.round(upload.fraction * 100)}%`}
+              tone="info"
+            />
+          )}
+          {feedback.priority === 'high' && <Badge label="High" tone="danger" />}
+          <Badge
+            label={showsOwner ? feedback.ownerName : kind.label}
+            tone="neutral"
+          />
+        </>
+      }
+      control={control}
+      onPress={() =>
+        navigation.navigate('FeedbackDetail', { feedbackId: feedback.id })
+      }
+    />
+  );
+}
+
+export function getFeedbackSectionTitle(feedback: Feedback): string {
+  return formatDay(feedback.createdAt);
+}

@@ -1,18 +1,32 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { connect, createServer, type AddressInfo } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
 const POLL_INTERVAL_MS = 50;
+const MIN_TEST_PORT = 20_000;
+const MAX_TEST_PORT = 32_000;
 
-/** Binds `port`, releases it and returns it. Port 0 selects a free one. */
-export async function probePort(port: number): Promise<number> {
+export async function isPortFree(port: number): Promise<boolean> {
   const server = createServer();
-  await once(server.listen(port, LOOPBACK_HOST), 'listening');
-  const address = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return address.port;
+  try {
+    await once(server.listen(port, LOOPBACK_HOST), 'listening');
+    await once(server.close(), 'close');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Returns a port below the ephemeral range. The system could assign a port
+ * inside that range to another process before the caller binds it.
+ */
+export async function findFreePort(): Promise<number> {
+  const port = randomInt(MIN_TEST_PORT, MAX_TEST_PORT);
+  return (await isPortFree(port)) ? port : findFreePort();
 }
 
 export async function isListening(

@@ -1,5 +1,5 @@
 import { getPort, type PortName } from './developmentServices';
-import { isListening, probePort } from './network';
+import { isListening, isPortFree } from './network';
 import { checkServerPackages } from './python';
 import { REDIS_URL } from './serverEnvironment';
 
@@ -15,13 +15,13 @@ async function checkRedis(): Promise<void> {
 }
 
 async function checkPort(name: PortName): Promise<void> {
-  await probePort(getPort(name)).catch(() => {
+  if (!(await isPortFree(getPort(name)))) {
     throw new Error(
       `Port ${getPort(
         name,
       )} is not available: stop the program that uses it, or set ${name} to a free port.`,
     );
-  });
+  }
 }
 
 /** Rejects with a one-line message that names the fix. */

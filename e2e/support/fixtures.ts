@@ -9,7 +9,7 @@ import {
 } from '@playwright/test';
 import { preview } from 'vite';
 
-import { probePort } from 'dev/scripts/network';
+import { findFreePort } from 'dev/scripts/network';
 import { runPythonModule } from 'dev/scripts/python';
 
 import { addMember, logIn, type Member, type MemberDetails } from './apiClient';
@@ -46,7 +46,7 @@ export const test = base.extend<Fixtures>({
   },
 
   apiServer: async ({ mailServer }, provide, testInfo) => {
-    const apiPort = await probePort(0);
+    const apiPort = await findFreePort();
     const environment = getTestEnvironment(
       `${TEMPLATE_DATABASE_NAME}_${randomBytes(4).toString('hex')}`,
       { apiPort, smtpPort: mailServer.port },

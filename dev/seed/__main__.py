@@ -9,10 +9,18 @@ from seed.context import SeedContext
 from seed.entries import seed_entries
 from seed.feedback import seed_feedback
 from seed.products import seed_organization, seed_products
+from seed.quotations import seed_quotations
 from seed.users import seed_users
 
 # Run in this order, in one transaction. Each may read what the earlier ones added.
-SEED_FUNCTIONS = [seed_users, seed_entries, seed_organization, seed_products, seed_feedback]
+SEED_FUNCTIONS = [
+    seed_users,
+    seed_entries,
+    seed_organization,
+    seed_products,
+    seed_feedback,
+    seed_quotations,
+]
 
 
 async def seed_empty_database(settings: Settings) -> None:

@@ -17,6 +17,7 @@ from fieldtally.dashboard.router import router as dashboard_router
 from fieldtally.entries.router import router as entries_router
 from fieldtally.events.listener import open_event_hub
 from fieldtally.events.router import router as events_router
+from fieldtally.exports.router import router as exports_router
 from fieldtally.feedback.router import router as feedback_router
 from fieldtally.files.link_router import router as link_router
 from fieldtally.files.router import router as files_router
@@ -47,6 +48,7 @@ ROUTERS = [
     feedback_router,
     stakeholders_router,
     product_import_router,
+    exports_router,
     dashboard_router,
     events_router,
 ]

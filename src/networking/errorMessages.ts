@@ -34,6 +34,8 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   already_attached: 'This file is already in use. Choose it again.',
   invalid_price_list: "This file can't be imported.",
   stale_preview: 'The catalogue changed after this preview. Check it again.',
+  export_too_large:
+    'Too much to export at once. Narrow the filter to 10,000 rows or fewer.',
   already_joined: 'This member has already joined.',
 };
 

@@ -16,6 +16,7 @@ import { QuotesReviewScreen } from 'src/components/screens/admin/QuotesReview';
 import { StakeholderFormScreen } from 'src/components/screens/admin/StakeholderForm';
 import { StakeholdersScreen } from 'src/components/screens/admin/Stakeholders';
 import { TeamScreen } from 'src/components/screens/admin/Team';
+import { TeamMapScreen } from 'src/components/screens/admin/TeamMap';
 import { EntryDetailScreen } from 'src/components/screens/entries/EntryDetail';
 import { EntryFormScreen } from 'src/components/screens/entries/EntryForm';
 import { FeedbackScreen } from 'src/components/screens/feedback/Feedback';
@@ -70,6 +71,7 @@ export function MainStack() {
       {isManager && (
         <>
           <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="TeamMap" component={TeamMapScreen} />
           <Stack.Screen name="Stakeholders" component={StakeholdersScreen} />
           <Stack.Screen
             name="FeedbackReview"

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { EntryReviewFilters } from 'src/components/screens/admin/EntriesReview/filters';
 import type { QuotationFilterValues } from 'src/components/screens/quotations/quotationFilters';
 import type { Customer } from 'src/components/screens/quotations/QuoteBuilder/quoteValues';
 import type { Entry } from 'src/networking/entries';
@@ -40,7 +41,8 @@ export type MainParamList = {
         answeredEntryId?: string;
       }
     | undefined;
-  EntriesReview: undefined;
+  /** The parameters are the initial filters. */
+  EntriesReview: Partial<EntryReviewFilters> | undefined;
   Team: undefined;
   /** Without `userId`, the form invites a member. */
   MemberForm: { userId?: string } | undefined;
@@ -82,6 +84,7 @@ export type MainParamList = {
   StakeholderForm:
     | { stakeholderId?: string; product?: ProductReference }
     | undefined;
+  TeamMap: undefined;
 };
 
 type StackParamList = AuthParamList & MainParamList;

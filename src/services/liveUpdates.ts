@@ -16,10 +16,10 @@ const QUERY_ROOTS: Record<string, readonly [string, ...string[]]> = {
   feedback: ['feedback', 'dashboard'],
   locker: ['locker'],
   share: ['shares'],
-  organization: ['organization'],
-  product: ['catalog'],
+  organization: ['organization', 'dashboard'],
+  product: ['catalog', 'dashboard'],
   quote: ['quotations', 'dashboard'],
-  stakeholder: ['stakeholders', 'feedback'],
+  stakeholder: ['stakeholders', 'feedback', 'dashboard'],
   user: ['users', 'dashboard'],
 };
 

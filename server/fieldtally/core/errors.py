@@ -36,6 +36,7 @@ class ErrorCode(StrEnum):
     DELETED = "deleted", 410
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
     UNSUPPORTED_FILE_TYPE = "unsupported_file_type", 415
+    EXPORT_TOO_LARGE = "export_too_large", 422
     INVALID_PRICE_LIST = "invalid_price_list", 422
     VALIDATION_FAILED = "validation_failed", 422
     RATE_LIMITED = "rate_limited", 429

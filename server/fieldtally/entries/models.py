@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped
 from fieldtally.core.search import Searchable, create_search_index
 from fieldtally.sync.models import SyncedRecord
 
+HAS_OPEN_FOLLOW_UP = text("follow_up_at IS NOT NULL AND follow_up_done_at IS NULL")
+
 
 class EntryType(StrEnum):
     MEETING = "meeting"
@@ -25,7 +27,13 @@ class Entry(Searchable, SyncedRecord):
             "ix_entries_open_follow_ups",
             "occurred_at",
             "id",
-            postgresql_where=text("follow_up_at IS NOT NULL AND follow_up_done_at IS NULL"),
+            postgresql_where=HAS_OPEN_FOLLOW_UP,
+        ),
+        Index(
+            "ix_entries_follow_up_deadlines",
+            "owner_id",
+            "follow_up_at",
+            postgresql_where=HAS_OPEN_FOLLOW_UP,
         ),
         create_search_index(__tablename__),
     )

@@ -44,6 +44,9 @@ class EntryWrite(SyncedRecordWrite):
 class EntryFilters(SyncedRecordFilters):
     type: EntryType | None = None
     follow_up: Literal["open"] | None = None
+    follow_up_before: Instant | None = Field(
+        default=None, description="Only open follow-ups that are due before this instant."
+    )
 
 
 class EntryQuery(EntryFilters, PageQuery):

@@ -21,10 +21,12 @@ def select_entries(user: User, filters: EntryFilters) -> Select[Entry]:
     statement = select_filtered(Entry, user, filters, Entry.occurred_at)
     if filters.type is not None:
         statement = statement.where(Entry.type == filters.type)
-    if filters.follow_up == "open":
+    if filters.follow_up == "open" or filters.follow_up_before is not None:
         statement = statement.where(
             Entry.follow_up_at.is_not(None), Entry.follow_up_done_at.is_(None)
         )
+    if filters.follow_up_before is not None:
+        statement = statement.where(Entry.follow_up_at < filters.follow_up_before)
     return statement
 
 

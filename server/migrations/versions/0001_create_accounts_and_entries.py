@@ -101,6 +101,12 @@ def upgrade() -> None:
         postgresql_include=["owner_id"],
     )
     op.create_index(
+        "ix_entries_follow_up_deadlines",
+        "entries",
+        ["owner_id", "follow_up_at"],
+        postgresql_where=sa.text("follow_up_at IS NOT NULL AND follow_up_done_at IS NULL"),
+    )
+    op.create_index(
         "ix_entries_open_follow_ups",
         "entries",
         ["occurred_at", "id"],

@@ -12,8 +12,18 @@ import {
 } from 'src/utils/filters';
 import { matchesSearch } from 'src/utils/search';
 
-function hasOpenFollowUp(entry: Entry): boolean {
-  return entry.followUpAt !== null && entry.followUpDoneAt === null;
+function matchesFollowUp(
+  { followUpAt, followUpDoneAt }: Entry,
+  { followUp, followUpBefore }: EntryFilters,
+): boolean {
+  if (!followUp && !followUpBefore) {
+    return true;
+  }
+  return (
+    followUpAt !== null &&
+    followUpDoneAt === null &&
+    matchesPeriod({ endAt: followUpBefore }, followUpAt)
+  );
 }
 
 export const entryResource: Resource<Entry, EntryFilters> = {
@@ -24,7 +34,7 @@ export const entryResource: Resource<Entry, EntryFilters> = {
     matchesValue(filters.ownerId, entry.ownerId) &&
     matchesValue(filters.type, entry.type) &&
     matchesPeriod(filters, entry.occurredAt) &&
-    (!filters.followUp || hasOpenFollowUp(entry)) &&
+    matchesFollowUp(entry, filters) &&
     matchesSearch(filters.searchText, [
       entry.contactName,
       entry.company,

@@ -1,33 +1,30 @@
-import {
-  getPage,
-  matchesOwner,
-  matchesPeriod,
-  matchesSearch,
-} from 'dev/testing/api/lists';
+import { getPage, matchesOwner } from 'dev/testing/api/lists';
+import type { Schemas } from 'dev/testing/api/route';
 import { defineRoute, getRecord } from 'dev/testing/api/route';
+import type { ApiState } from 'dev/testing/api/state';
 import { buildEntry } from 'dev/testing/factories';
+import type { EntryFilters } from 'src/networking/entries';
+import { entryResource } from 'src/offline/resources/entries';
+
+export function listEntries(
+  state: ApiState,
+  user: Schemas['User'],
+  filters: EntryFilters,
+): Schemas['Entry'][] {
+  return state.records.entries
+    .list()
+    .filter(
+      entry =>
+        matchesOwner(entry.ownerId, user, filters) &&
+        entryResource.matchesFilters(entry, filters),
+    )
+    .sort(entryResource.compareRecords);
+}
 
 export const entryRoutes = [
-  defineRoute('GET /entries', ({ state, user, query }) => {
-    const entries = state.records.entries
-      .list()
-      .filter(
-        entry =>
-          matchesOwner(entry.ownerId, user, query) &&
-          matchesPeriod(entry.occurredAt, query) &&
-          matchesSearch(
-            [entry.contactName, entry.company, entry.notes],
-            query,
-          ) &&
-          (!query.type || entry.type === query.type) &&
-          (!query.followUp || (entry.followUpAt && !entry.followUpDoneAt)),
-      )
-      .sort(
-        (first, second) =>
-          Date.parse(second.occurredAt) - Date.parse(first.occurredAt),
-      );
-    return getPage(entries, query);
-  }),
+  defineRoute('GET /entries', ({ state, user, query }) =>
+    getPage(listEntries(state, user, query), query),
+  ),
 
   defineRoute('GET /entries/{id}', ({ state, id }) =>
     getRecord(state.records.entries, id),

@@ -8,6 +8,7 @@ from fieldtally.users.models import User
 from seed.context import SeedContext
 from seed.entries import seed_entries
 from seed.feedback import seed_feedback
+from seed.locker import seed_locker
 from seed.products import seed_organization, seed_products
 from seed.quotations import seed_quotations
 from seed.users import seed_users
@@ -20,6 +21,7 @@ SEED_FUNCTIONS = [
     seed_products,
     seed_feedback,
     seed_quotations,
+    seed_locker,
 ]
 
 

@@ -3,6 +3,7 @@ import type { Route } from 'dev/testing/api/route';
 import { authRoutes } from './auth';
 import { dashboardRoutes } from './dashboard';
 import { entryRoutes } from './entries';
+import { exportRoutes } from './exports';
 import { feedbackRoutes } from './feedback';
 import { fileRoutes } from './files';
 import { lockerRoutes } from './locker';
@@ -24,5 +25,6 @@ export const routes: Route[] = [
   ...lockerRoutes,
   ...feedbackRoutes,
   ...stakeholderRoutes,
+  ...exportRoutes,
   ...userRoutes,
 ];

@@ -34,7 +34,7 @@ def load_video_frame(path: str) -> Image.Image:
     # Naming the demuxer keeps FFmpeg from treating the content as a playlist of other URLs.
     with av.open(path, format="mov") as container:
         stream = container.streams.video[0]
-        check_dimensions(stream.width, stream.height)
+        check_dimensions(stream.cctx.width, stream.cctx.height)
         # Many videos fade in from black, so take the key frame before the first quarter.
         container.seek((container.duration or 0) // 4)
         frame = next(container.decode(stream))

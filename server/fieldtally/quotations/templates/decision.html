@@ -6,7 +6,7 @@
 
 {% block content %}
 {% call render_paragraph() %}
-{{ decision.signer_name or quotation.customer_name }} has {{ decision.type }} quotation {{ quotation.number }}{{ ", and gave this reason:" if decision.note else "." }}
+{{ decision.signer_name or quotation.customer_name }} has {{ decision.type }} quotation <span style="white-space:nowrap;">{{ quotation.number }}</span>{{ ", and gave this reason:" if decision.note else "." }}
 {% endcall %}
 {% if decision.note %}{{ render_quotation(decision.note) }}{% endif %}
 {{ render_details([

@@ -32,8 +32,10 @@
 )
 #set par(leading: 0.7em)
 #set strong(delta: 200)
-// A long word, such as a URL, may break anywhere instead of leaving its column.
-#show regex("[!-~\p{Latin}\p{Greek}\p{Cyrillic}]{30,}"): word => word.text.clusters().join(box())
+// A long word, such as a URL, may break after every 8 characters instead of leaving its column.
+#show regex("[!-~\p{Latin}\p{Greek}\p{Cyrillic}]{30,}"): word => {
+  word.text.clusters().chunks(8).map(chunk => chunk.join()).join(box())
+}
 // No shipped font has emoji, which would print as empty boxes.
 #show regex("\p{Emoji_Presentation}"): none
 

@@ -76,19 +76,19 @@ export function SheetFrame({
 
   return (
     <View aria-hidden={!isTop} style={[styles.root, !isOpen && styles.closing]}>
-      <Animated.View style={[styles.backdrop, fadeStyle]}>
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.viewport, { paddingTop: insets.top + spacing.xxxl }]}
       >
+        <Animated.View style={[styles.backdrop, fadeStyle]}>
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
         <Animated.View
           role="dialog"
           aria-label={label}
@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   root: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   closing: { pointerEvents: 'none' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
-  viewport: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  viewport: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     paddingTop: spacing.xxxl,

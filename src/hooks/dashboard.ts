@@ -1,18 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { type Dashboard, fetchDashboard } from 'src/networking/dashboard';
+import {
+  type Dashboard,
+  fetchDashboard,
+  type PeriodName,
+} from 'src/networking/dashboard';
 import { formatIsoDay, getTimeZone } from 'src/utils/dates';
 
-import { useSession } from './services';
+import { useIsOnline, useSession } from './services';
 import { useNow } from './useNow';
 
-export function useDashboard(): UseQueryResult<Dashboard> {
+/** While a new `period` loads, the previous one's figures are a placeholder. */
+export function useDashboard(period: PeriodName): UseQueryResult<Dashboard> {
   const { client } = useSession();
+  const isOnline = useIsOnline();
   const timeZone = getTimeZone();
   // The day is in the key, so yesterday's figures never show as today's.
   const today = formatIsoDay(useNow());
   return useQuery({
-    queryKey: ['dashboard', timeZone, today],
-    queryFn: () => fetchDashboard(client, { timeZone }),
+    queryKey: ['dashboard', today, timeZone, period],
+    queryFn: () => fetchDashboard(client, { timeZone, period }),
+    placeholderData: (data, query) =>
+      isOnline && query?.queryKey[1] === today ? data : undefined,
+    // The tab stays mounted, and every change of the team outdates the query.
+    subscribed: useIsFocused(),
   });
 }

@@ -15,4 +15,5 @@ async def get_dashboard(
     _manager: CurrentManager,
     session: DatabaseSession,
 ) -> schemas.Dashboard:
+    """Summarize the team's activity over calendar days in `timeZone`."""
     return await service.build_dashboard(session, query=query)

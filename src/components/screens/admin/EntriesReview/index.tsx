@@ -1,10 +1,12 @@
 import {
+  Chip,
   ChipRow,
   PagedList,
   Screen,
   ScreenHeader,
   SearchField,
 } from 'src/components/common';
+import { ExportButton } from 'src/components/screens/admin/ExportButton';
 import {
   EntryRow,
   getEntrySectionTitle,
@@ -17,23 +19,11 @@ import {
 } from 'src/components/screens/shared/FilterChips';
 import { useEntryList } from 'src/hooks/entries';
 import { useListFilters } from 'src/hooks/useListFilters';
-import type { Entry, EntryType } from 'src/networking/entries';
+import type { Entry } from 'src/networking/entries';
 import type { ScreenProps } from 'src/routes/types';
-import type { DateRange } from 'src/utils/dates';
+import { getRecentDayRange } from 'src/utils/dates';
 
-interface FilterValues {
-  searchText: string;
-  ownerId: string | null;
-  type: EntryType | null;
-  dateRange: DateRange | null;
-}
-
-const NO_FILTERS: FilterValues = {
-  searchText: '',
-  ownerId: null,
-  type: null,
-  dateRange: null,
-};
+import { NO_FILTERS } from './filters';
 
 function renderEntry(entry: Entry) {
   return <EntryRow entry={entry} showsOwner />;
@@ -41,14 +31,25 @@ function renderEntry(entry: Entry) {
 
 export function EntriesReviewScreen({
   navigation,
+  route,
 }: ScreenProps<'EntriesReview'>) {
   const { values, setFilter, filters, isFiltered, clearFilters } =
-    useListFilters(NO_FILTERS);
+    useListFilters(NO_FILTERS, route.params);
   const list = useEntryList(filters);
+  const showsOverdueOnly = values.followUpBefore !== null;
 
   return (
     <Screen>
-      <ScreenHeader title="Entries review" />
+      <ScreenHeader
+        title="Entries review"
+        actions={
+          <ExportButton
+            resource="entries"
+            filters={filters}
+            disabled={list.items.length === 0}
+          />
+        }
+      />
       <PagedList
         list={list}
         renderItem={renderEntry}
@@ -76,16 +77,29 @@ export function EntriesReviewScreen({
                 value={values.ownerId}
                 onChange={ownerId => setFilter('ownerId', ownerId)}
               />
+              <DateFilterChip
+                value={values.dateRange}
+                onChange={dateRange => setFilter('dateRange', dateRange)}
+              />
+              <Chip
+                label="Overdue"
+                accessibilityLabel={`Overdue follow-ups only: ${
+                  showsOverdueOnly ? 'on' : 'off'
+                }`}
+                isSelected={showsOverdueOnly}
+                onPress={() =>
+                  setFilter(
+                    'followUpBefore',
+                    showsOverdueOnly ? null : getRecentDayRange(1).startAt,
+                  )
+                }
+              />
               <OptionFilterChip
                 label="Type"
                 allLabel="All types"
                 options={ENTRY_TYPE_FILTER_OPTIONS}
                 value={values.type}
                 onChange={type => setFilter('type', type)}
-              />
-              <DateFilterChip
-                value={values.dateRange}
-                onChange={dateRange => setFilter('dateRange', dateRange)}
               />
             </ChipRow>
           </>

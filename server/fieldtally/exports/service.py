@@ -1,0 +1,113 @@
+"""E-mails the records of a filtered list to a manager."""
+
+import asyncio
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldtally.core.errors import ApiError, ErrorCode
+from fieldtally.core.pagination import Keyset
+from fieldtally.core.search import build_search_condition
+from fieldtally.core.settings import Settings
+from fieldtally.core.time import get_local_date
+from fieldtally.entries import service as entry_service
+from fieldtally.entries.models import Entry
+from fieldtally.exports.columns import list_entry_columns, list_quotation_columns
+from fieldtally.exports.mails import build_export_mail
+from fieldtally.exports.schemas import EntryExport, ExportRequest
+from fieldtally.exports.spreadsheet import Column, build_attachment
+from fieldtally.mail.outbox import enqueue_mail
+from fieldtally.quotations import service as quotation_service
+from fieldtally.quotations.models import Quotation
+from fieldtally.users.models import User
+
+MAX_ROW_COUNT = 10_000
+# 20 MB in Base64, which is the limit of the large mail providers.
+MAX_ATTACHMENT_BYTES = 14 * 1024 * 1024
+
+
+@dataclass(frozen=True, kw_only=True)
+class ExportSource:
+    """A list's query, without its search, and the columns to write for it."""
+
+    title: str
+    model: type[Entry | Quotation]
+    statement: Select[Any]
+    keyset: Keyset
+    columns: Sequence[Column]
+
+
+def build_source(manager: User, request: ExportRequest) -> ExportSource:
+    if isinstance(request, EntryExport):
+        return ExportSource(
+            title="entries",
+            model=Entry,
+            statement=entry_service.select_entries(manager, request),
+            keyset=entry_service.NEWEST_FIRST,
+            columns=list_entry_columns(request.time_zone),
+        )
+    return ExportSource(
+        title="quotations",
+        model=Quotation,
+        statement=quotation_service.select_quotations(manager, request),
+        keyset=quotation_service.NEWEST_FIRST,
+        columns=list_quotation_columns(request.time_zone),
+    )
+
+
+async def fetch_rows(
+    session: AsyncSession, source: ExportSource, search_text: str
+) -> Sequence[Sequence[Any]]:
+    """Return the matching rows in the list's order, or refuse more than `MAX_ROW_COUNT`.
+
+    The limit applies before the sort, so the scan of an oversized set ends early.
+    """
+    keyset = source.keyset
+    expressions = [keyset.column, keyset.id_column, *(item.expression for item in source.columns)]
+    matches = (
+        source.statement.with_only_columns(
+            *(expression.label(f"column_{index}") for index, expression in enumerate(expressions))
+        )
+        .join_from(source.model, User, User.id == source.model.owner_id)
+        .where(build_search_condition(source.model.search_text, search_text))
+        .limit(MAX_ROW_COUNT + 1)
+        .subquery()
+    )
+    position, record_id, *values = matches.c
+    statement = select(*values).order_by(*keyset.build_ordering(position, record_id))
+    rows = (await session.execute(statement)).all()
+    if len(rows) > MAX_ROW_COUNT:
+        message = f"The filters match more than {MAX_ROW_COUNT} rows; narrow them."
+        raise ApiError(ErrorCode.EXPORT_TOO_LARGE, message)
+    return rows
+
+
+async def export_records(
+    session: AsyncSession, settings: Settings, *, manager: User, request: ExportRequest
+) -> int:
+    """Enqueue the e-mail and return the number of rows in its file."""
+    source = build_source(manager, request)
+    rows = await fetch_rows(session, source, request.search_text)
+    owner = await session.get(User, request.owner_id) if request.owner_id else None
+    # Releases the connection while the file is written.
+    await session.commit()
+
+    file_stem = f"fieldtally-{source.title}-{get_local_date(request.time_zone)}"
+    attachment = await asyncio.to_thread(build_attachment, file_stem, source.columns, rows)
+    if len(attachment.content) > MAX_ATTACHMENT_BYTES:
+        message = f"The zipped file exceeds {MAX_ATTACHMENT_BYTES} bytes; narrow the filters."
+        raise ApiError(ErrorCode.EXPORT_TOO_LARGE, message)
+
+    mail = build_export_mail(
+        manager=manager,
+        title=source.title,
+        request=request,
+        owner=owner,
+        attachment=attachment,
+        row_count=len(rows),
+    )
+    await enqueue_mail(session, settings, mail)
+    return len(rows)

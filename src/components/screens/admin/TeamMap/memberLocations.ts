@@ -1,0 +1,78 @@
+import dayjs from 'dayjs';
+
+import type { User } from 'src/networking/users';
+import type { Tone } from 'src/theme';
+import { formatDay, formatTime } from 'src/utils/dates';
+import { compareNewestFirst } from 'src/utils/filters';
+
+/** About 50 metres: closer markers overlap even at street level. */
+const GROUPING_DISTANCE_DEGREES = 0.0005;
+const RECENT_MINUTE_COUNT = 60;
+
+export interface LocatedMember extends User {
+  lastLocation: NonNullable<User['lastLocation']>;
+}
+
+/** Members at one position. The first has the newest report. */
+export type MemberGroup = [LocatedMember, ...LocatedMember[]];
+
+export type LocationAge = 'recent' | 'today' | 'old';
+
+export const AGE_TONES: Record<LocationAge, Tone> = {
+  recent: 'brand',
+  today: 'info',
+  old: 'neutral',
+};
+
+/** Returns those of `members` who have a location, newest report first. */
+export function listLocatedMembers(members: readonly User[]): LocatedMember[] {
+  return members
+    .filter((member): member is LocatedMember => member.lastLocation !== null)
+    .sort((first, second) =>
+      compareNewestFirst(first.lastLocation.at, second.lastLocation.at),
+    );
+}
+
+export function groupByPosition(
+  members: readonly LocatedMember[],
+): MemberGroup[] {
+  const groups: MemberGroup[] = [];
+  for (const member of members) {
+    const { lat, lng } = member.lastLocation;
+    const group = groups.find(
+      candidate =>
+        Math.abs(candidate[0].lastLocation.lat - lat) <
+          GROUPING_DISTANCE_DEGREES &&
+        Math.abs(candidate[0].lastLocation.lng - lng) <
+          GROUPING_DISTANCE_DEGREES,
+    );
+    if (group) {
+      group.push(member);
+    } else {
+      groups.push([member]);
+    }
+  }
+  return groups;
+}
+
+/** Unlike the id of the first member, it survives a newer report by another. */
+export function getGroupId(group: MemberGroup): string {
+  return group
+    .map(member => member.id)
+    .sort()
+    .join();
+}
+
+export function getLocationAge(reportedAt: string, now: Date): LocationAge {
+  if (dayjs(now).diff(reportedAt, 'minute') < RECENT_MINUTE_COUNT) {
+    return 'recent';
+  }
+  return dayjs(now).isSame(reportedAt, 'day') ? 'today' : 'old';
+}
+
+/** "11:42" for today; otherwise "Yesterday" or "8 Jan". */
+export function formatMarkerTime(reportedAt: string, now: Date): string {
+  return dayjs(now).isSame(reportedAt, 'day')
+    ? formatTime(reportedAt)
+    : formatDay(reportedAt);
+}

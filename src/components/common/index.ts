@@ -31,7 +31,7 @@ export { Skeleton, SkeletonRows } from './feedback/Skeleton';
 export { showToast } from './feedback/Toast';
 export { ChoiceField } from './fields/ChoiceField';
 export { DateField } from './fields/DateField';
-export { Field, FieldRow, useFieldStyles } from './fields/Field';
+export { Field, FieldRow } from './fields/Field';
 export { PickerField } from './fields/PickerField';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';

@@ -25,6 +25,7 @@ from fieldtally.health.router import router as health_router
 from fieldtally.locker.router import router as locker_router
 from fieldtally.locker.share_router import router as share_router
 from fieldtally.organization.router import router as organization_router
+from fieldtally.pages.router import router as pages_router
 from fieldtally.products.importing.router import router as product_import_router
 from fieldtally.products.router import router as products_router
 from fieldtally.quotations.page_router import router as quotation_page_router
@@ -49,6 +50,7 @@ ROUTERS = [
     stakeholders_router,
     product_import_router,
     exports_router,
+    pages_router,
     dashboard_router,
     events_router,
 ]

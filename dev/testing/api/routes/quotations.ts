@@ -45,30 +45,37 @@ function getNextNumber(state: ApiState): string {
   return `Q-2027-${String(usedCount + 1).padStart(4, '0')}`;
 }
 
+function listQuotations(
+  state: ApiState,
+  user: Schemas['User'],
+  query: Record<string, string | undefined>,
+): Quotation[] {
+  return state.records.quotations
+    .list()
+    .filter(
+      quotation =>
+        matchesOwner(quotation.ownerId, user, query) &&
+        matchesPeriod(getListedAt(quotation), query) &&
+        matchesSearch(
+          [
+            quotation.customerName,
+            quotation.number,
+            ...quotation.items.map(item => item.description),
+          ],
+          query,
+        ) &&
+        (!query.status || quotation.status === query.status) &&
+        (!query.outcome || quotation.outcome === query.outcome),
+    )
+    .sort((first, second) =>
+      getListedAt(second).localeCompare(getListedAt(first)),
+    );
+}
+
 export const quotationRoutes = [
-  defineRoute('GET /quotations', ({ state, user, query }) => {
-    const quotations = state.records.quotations
-      .list()
-      .filter(
-        quotation =>
-          matchesOwner(quotation.ownerId, user, query) &&
-          matchesPeriod(getListedAt(quotation), query) &&
-          matchesSearch(
-            [
-              quotation.customerName,
-              quotation.number,
-              ...quotation.items.map(item => item.description),
-            ],
-            query,
-          ) &&
-          (!query.status || quotation.status === query.status) &&
-          (!query.outcome || quotation.outcome === query.outcome),
-      )
-      .sort((first, second) =>
-        getListedAt(second).localeCompare(getListedAt(first)),
-      );
-    return getPage(quotations, query);
-  }),
+  defineRoute('GET /quotations', ({ state, user, query }) =>
+    getPage(listQuotations(state, user, query), query),
+  ),
 
   defineRoute('GET /quotations/{id}', ({ state, id }) =>
     getRecord(state.records.quotations, id),

@@ -21,7 +21,7 @@ export function QuotationToolbar({
   return (
     <>
       <SearchField
-        placeholder="Search customer, number or item"
+        placeholder="Customer, number or item"
         value={values.searchText}
         onChange={text => setFilter('searchText', text)}
       />

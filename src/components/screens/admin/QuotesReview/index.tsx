@@ -1,4 +1,5 @@
 import { PagedList, Screen, ScreenHeader } from 'src/components/common';
+import { ExportButton } from 'src/components/screens/admin/ExportButton';
 import { NO_QUOTATION_FILTERS } from 'src/components/screens/quotations/quotationFilters';
 import {
   getQuotationSectionTitle,
@@ -24,7 +25,16 @@ export function QuotesReviewScreen({
 
   return (
     <Screen>
-      <ScreenHeader title="Quotes review" />
+      <ScreenHeader
+        title="Quotes review"
+        actions={
+          <ExportButton
+            resource="quotations"
+            filters={filters}
+            disabled={list.items.length === 0}
+          />
+        }
+      />
       <PagedList
         list={list}
         renderItem={renderQuotation}

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
 import { buildUser } from 'dev/testing/factories';
 import {
@@ -59,7 +60,23 @@ it('searches item text offline, without accents', async () => {
   await screen.findByText('Cedar Hotels');
   device.setOnline(false);
 
-  await fillFields({ 'Search customer, number or item': 'cafe' });
+  await fillFields({ 'Customer, number or item': 'cafe' });
+
+  await waitForCustomers(['Lindqvist Marine']);
+});
+
+it('has quotations beyond the first page offline', async () => {
+  const sentAt = dayjs().subtract(80, 'day').toISOString();
+  const { device } = await renderQuotesTab(user, [
+    ...Array.from({ length: 30 }, () => buildDraft(user)),
+    buildSentQuotation(user, { customerName: 'Lindqvist Marine', sentAt }),
+  ]);
+  await waitFor(() =>
+    expect([...device.storedValues.values()].join()).toContain('Lindqvist'),
+  );
+  device.setOnline(false);
+
+  await fillFields({ 'Customer, number or item': 'Q-2027-0042' });
 
   await waitForCustomers(['Lindqvist Marine']);
 });

@@ -120,7 +120,7 @@ describe('lines', () => {
 
     await pressButton('Save draft');
 
-    await screen.findByText('Check Item 2');
+    await screen.findByText('Check item 2');
     expect(screen.getByRole('button', { name: /^Part 2\./ })).toHaveTextContent(
       message,
       { exact: false },
@@ -132,7 +132,7 @@ describe('lines', () => {
     await pressButton(/^Part 1\./);
     await fillFields({ Quantity: '0' });
     await pressButton('Save draft');
-    await screen.findByText('Check Item 1');
+    await screen.findByText('Check item 1');
 
     await fillFields({ Quantity: '2' });
 

@@ -48,13 +48,14 @@ function SavedDraftBuilder({
 }: BuilderProps & { quotationId: string; review?: PriceReview }) {
   const navigation = useNavigation<ScreenProps<'QuoteBuilder'>['navigation']>();
   const state = useQuotation(quotationId);
+  const isSendSheetOpen = flow.revisionToSend !== null;
   const isReadOnly = state.record !== undefined && !isEditable(state.record);
 
   useEffect(() => {
-    if (isReadOnly && !flow.isSendSheetOpen) {
+    if (isReadOnly && !isSendSheetOpen) {
       navigation.replace('QuotationDetail', { quotationId });
     }
-  }, [isReadOnly, flow.isSendSheetOpen, navigation, quotationId]);
+  }, [isReadOnly, isSendSheetOpen, navigation, quotationId]);
 
   return (
     <RecordView state={state} title="Edit draft" missingTitle="Draft not found">
@@ -71,8 +72,11 @@ function SavedDraftBuilder({
           />
           <SendSheet
             mode="send"
-            quotation={draft}
-            isOpen={flow.isSendSheetOpen}
+            quotation={{
+              ...draft,
+              revision: flow.revisionToSend ?? draft.revision,
+            }}
+            isOpen={isSendSheetOpen}
             onClose={flow.closeSendSheet}
           />
         </>

@@ -13,7 +13,8 @@ export interface BuilderFlow {
   /** Keys the form, so that it starts again from each saved revision. */
   saveCount: number;
   isOpeningPdf: boolean;
-  isSendSheetOpen: boolean;
+  /** The revision that was on screen at Send, while the send sheet is open. */
+  revisionToSend: number | null;
   closeSendSheet(): void;
   handleSave(draft: Quotation, intent: SaveIntent): void;
 }
@@ -24,7 +25,7 @@ export function useBuilderFlow(): BuilderFlow {
   const isOnline = useIsOnline();
   const { openPdf, isOpeningPdf } = usePdfCommand();
   const [saveCount, setSaveCount] = useState(0);
-  const [isSendSheetOpen, setIsSendSheetOpen] = useState(false);
+  const [revisionToSend, setRevisionToSend] = useState<number | null>(null);
 
   function handleSave(draft: Quotation, intent: SaveIntent): void {
     if (intent === 'close') {
@@ -39,7 +40,7 @@ export function useBuilderFlow(): BuilderFlow {
         tone: 'error',
       });
     } else if (intent === 'send') {
-      setIsSendSheetOpen(true);
+      setRevisionToSend(draft.revision);
     } else {
       openPdf(draft);
     }
@@ -48,8 +49,8 @@ export function useBuilderFlow(): BuilderFlow {
   return {
     saveCount,
     isOpeningPdf,
-    isSendSheetOpen,
-    closeSendSheet: () => setIsSendSheetOpen(false),
+    revisionToSend,
+    closeSendSheet: () => setRevisionToSend(null),
     handleSave,
   };
 }

@@ -10,7 +10,7 @@ import { type DeliveryFormOptions, useDeliveryForm } from './useDeliveryForm';
 const MODE_TEXTS: Record<DeliveryMode, { title: string; hint: string }> = {
   send: {
     title: 'Send quotation',
-    hint: 'They get the PDF and a link to accept. Replies come to you.',
+    hint: 'They get the PDF and a link to accept or decline.',
   },
   resend: {
     title: 'Send again',

@@ -4,6 +4,7 @@ import {
   useDuplicateCommand,
   usePdfCommand,
 } from 'src/components/screens/quotations/useQuotationCommands';
+import { useQuotationWrite } from 'src/hooks/quotations';
 import type { Quotation } from 'src/networking/quotations';
 
 interface DetailFooterProps {
@@ -21,7 +22,9 @@ export function DetailFooter({
 }: DetailFooterProps) {
   const { duplicate, isDuplicating } = useDuplicateCommand(quotation.id);
   const { openPdf, isOpeningPdf } = usePdfCommand();
-  const canEdit = isOwner && isEditable(quotation);
+  // The banner of a refused write has its own Edit action.
+  const isRefused = Boolean(useQuotationWrite(quotation.id)?.refusal);
+  const canEdit = isOwner && isEditable(quotation) && !isRefused;
   const canRetry =
     isOwner &&
     quotation.status === 'failed' &&

@@ -11,7 +11,7 @@ interface OwnerActionsProps {
 
 /** What the owner can do with a quotation that has left the draft state. */
 export function OwnerActions({ quotation, onOpen }: OwnerActionsProps) {
-  const { status, outcome, isSending, customerEmail } = quotation;
+  const { status, outcome, isSending } = quotation;
   if (outcome === 'withdrawn') {
     return (
       <Banner
@@ -25,7 +25,7 @@ export function OwnerActions({ quotation, onOpen }: OwnerActionsProps) {
     return (
       <Banner
         tone="danger"
-        message={`The e-mail to ${customerEmail} could not be sent. Retry keeps the number.`}
+        message="Not delivered. Check the address and retry."
         action={{ label: 'Withdraw', onPress: () => onOpen('withdraw') }}
       />
     );

@@ -27,5 +27,10 @@ export function ErrorSummary({ control }: { control: Control<QuoteValues> }) {
   const listedLabels = labels.slice(0, MAX_LISTED_COUNT).join(', ');
   const otherCount = labels.length - MAX_LISTED_COUNT;
   const suffix = otherCount > 0 ? ` and ${otherCount} more` : '';
-  return <Banner tone="danger" message={`Check ${listedLabels}${suffix}`} />;
+  return (
+    <Banner
+      tone="danger"
+      message={`Check ${listedLabels.toLowerCase()}${suffix}`}
+    />
+  );
 }

@@ -35,7 +35,7 @@ export function PriceReviewCard({
             ? `${formatCount(changeCount, 'price')} changed`
             : 'Check these prices'
         }
-        subtitle="Compared with the original"
+        subtitle="Since the original"
         control={
           <IconButton
             icon="close"

@@ -4,6 +4,7 @@ import {
   DraftBanner,
   FormScreen,
   ScreenHeader,
+  Text,
 } from 'src/components/common';
 import {
   type QuoteFormOptions,
@@ -81,6 +82,9 @@ export function QuoteEditor({
       <CustomerSection form={form} />
       <ItemsSection form={form} />
       <TermsSection control={form.control} timeZone={timeZone} />
+      <Text variant="caption" color="tertiary" align="center">
+        What you type is kept on this phone.
+      </Text>
     </FormScreen>
   );
 }

@@ -5,17 +5,27 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  deleteLogo,
   fetchRegionalOptions,
   type Organization,
   type OrganizationChanges,
   type RegionalOptions,
   updateOrganization,
+  uploadLogo,
 } from 'src/networking/organization';
+import type { ApiClient } from 'src/networking/transport';
 import { createOrganizationQuery } from 'src/offline/referenceData';
+import type { LocalFile } from 'src/platform';
 import type { RecordState } from 'src/utils/recordState';
 
 import { useSession } from './services';
 import { useQueryRecord } from './useQueryRecord';
+
+type OrganizationMutation<Input> = UseMutationResult<
+  Organization,
+  Error,
+  Input
+>;
 
 /** Returns `undefined` only until the first sync after a sign-in. */
 export function useOrganization(): Organization | undefined {
@@ -26,19 +36,28 @@ export function useOrganizationRecord(): RecordState<Organization> {
   return useQueryRecord(useQuery(createOrganizationQuery(useSession())));
 }
 
-export function useUpdateOrganization(): UseMutationResult<
-  Organization,
-  Error,
-  OrganizationChanges
-> {
+function useOrganizationMutation<Input>(
+  sendWrite: (client: ApiClient, input: Input) => Promise<Organization>,
+): OrganizationMutation<Input> {
   const session = useSession();
   const { queryKey } = createOrganizationQuery(session);
   return useMutation({
-    mutationFn: changes => updateOrganization(session.client, changes),
+    mutationFn: (input: Input) => sendWrite(session.client, input),
     onSuccess(organization) {
       session.queryClient.setQueryData(queryKey, organization);
     },
   });
+}
+
+export function useUpdateOrganization(): OrganizationMutation<OrganizationChanges> {
+  return useOrganizationMutation(updateOrganization);
+}
+
+/** An input of `null` removes the logo. */
+export function useReplaceLogo(): OrganizationMutation<LocalFile | null> {
+  return useOrganizationMutation((client, file) =>
+    file ? uploadLogo(client, file) : deleteLogo(client),
+  );
 }
 
 export function useRegionalOptions(): RecordState<RegionalOptions> {

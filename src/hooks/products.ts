@@ -7,20 +7,28 @@ import { useMemo } from 'react';
 
 import { getErrorMessage } from 'src/networking/errorMessages';
 import {
+  applyImport,
   createProduct,
   deleteProduct,
+  type ImportPreview,
+  type ImportResult,
+  previewImport,
   type Product,
   type ProductFilters,
   type ProductWrite,
   updateProduct,
 } from 'src/networking/products';
+import type { TransferOptions } from 'src/networking/transport';
 import { filterProducts } from 'src/offline/catalog';
 import {
+  CATALOG_KEY,
   createCatalogQuery,
   storeCatalogChanges,
 } from 'src/offline/referenceData';
+import type { LocalFile } from 'src/platform';
 import type { ListState } from 'src/utils/listState';
 import type { RecordState } from 'src/utils/recordState';
+import { createStaticList } from 'src/utils/staticList';
 
 import { useIsOnline, useSession } from './services';
 import { useQueryRecord } from './useQueryRecord';
@@ -39,12 +47,10 @@ export function useProductList({
     [data?.products, searchText, active],
   );
   return {
-    items,
+    ...createStaticList(items),
     isLoading: isOnline && isPending,
     errorMessage: isOnline && error ? getErrorMessage(error) : null,
     isOffline: !isOnline,
-    isLoadingMore: false,
-    loadMore() {},
     async refresh() {
       if (isOnline) {
         await refetch();
@@ -85,5 +91,29 @@ export function useDeleteProduct(): UseMutationResult<void, Error, string> {
         products: [],
         deletedIds: [productId],
       }),
+  });
+}
+
+export function usePreviewImport(): UseMutationResult<
+  ImportPreview,
+  Error,
+  TransferOptions & { file: LocalFile }
+> {
+  const { client } = useSession();
+  return useMutation({
+    mutationFn: ({ file, ...options }) => previewImport(client, file, options),
+  });
+}
+
+/** Settles once the phone's catalog has the imported products. */
+export function useApplyImport(): UseMutationResult<
+  ImportResult,
+  Error,
+  { file: LocalFile; digest: string }
+> {
+  const { client, queryClient } = useSession();
+  return useMutation({
+    mutationFn: ({ file, digest }) => applyImport(client, file, digest),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: CATALOG_KEY }),
   });
 }

@@ -1,3 +1,5 @@
+import type { LocalFile } from 'src/platform';
+
 import type { ApiClient } from './transport';
 import type { Schemas } from './types';
 
@@ -25,4 +27,15 @@ export function fetchRegionalOptions(
   client: ApiClient,
 ): Promise<RegionalOptions> {
   return client.sendRequest({ url: '/organization/options' });
+}
+
+export function uploadLogo(
+  client: ApiClient,
+  file: LocalFile,
+): Promise<Organization> {
+  return client.uploadFile({ url: '/organization/logo', file });
+}
+
+export function deleteLogo(client: ApiClient): Promise<Organization> {
+  return client.sendRequest({ method: 'DELETE', url: '/organization/logo' });
 }

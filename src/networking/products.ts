@@ -1,10 +1,14 @@
-import type { ApiClient } from './transport';
+import type { LocalFile } from 'src/platform';
+
+import type { ApiClient, TransferOptions } from './transport';
 import type { ListFilters, Schemas } from './types';
 
 export type Product = Schemas['Product'];
 export type ProductWrite = Schemas['ProductWrite'];
 export type ProductFilters = ListFilters<'/products'>;
 export type CatalogChanges = Schemas['CatalogChanges'];
+export type ImportPreview = Schemas['ImportPreview'];
+export type ImportResult = Schemas['ImportResult'];
 
 export function fetchCatalogChanges(
   client: ApiClient,
@@ -43,4 +47,25 @@ export function deleteProduct(
     method: 'DELETE',
     url: `/products/${productId}`,
   });
+}
+
+export function previewImport(
+  client: ApiClient,
+  file: LocalFile,
+  options: TransferOptions,
+): Promise<ImportPreview> {
+  return client.uploadFile({
+    url: '/products/import/preview',
+    file,
+    ...options,
+  });
+}
+
+/** `digest` comes from the preview of the same `file`. */
+export function applyImport(
+  client: ApiClient,
+  file: LocalFile,
+  digest: string,
+): Promise<ImportResult> {
+  return client.uploadFile({ url: `/products/import?digest=${digest}`, file });
 }

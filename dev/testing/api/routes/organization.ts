@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { defineRoute, type Schemas } from 'dev/testing/api/route';
 import type { ApiState } from 'dev/testing/api/state';
 import { buildOrganization } from 'dev/testing/catalogFactories';
@@ -14,6 +16,20 @@ export const organizationRoutes = [
     state.emitEvent('organization.updated', organization.id);
     return state.records.organizations.save(organization);
   }),
+
+  defineRoute('POST /organization/logo', ({ state }) =>
+    state.records.organizations.save({
+      ...getOrganization(state),
+      logoStorageId: randomUUID(),
+    }),
+  ),
+
+  defineRoute('DELETE /organization/logo', ({ state }) =>
+    state.records.organizations.save({
+      ...getOrganization(state),
+      logoStorageId: null,
+    }),
+  ),
 
   defineRoute('GET /organization/options', () => ({
     currencies: [

@@ -23,7 +23,38 @@ function saveProduct(state: ApiState, product: Product): Product {
   return products.save(product);
 }
 
+/** The stand-in parses no file: every price list holds these rows. */
+const IMPORTED_BOLT = {
+  name: 'Bolt',
+  sku: 'B1',
+  unitPrice: '12.50',
+  currency: 'USD',
+  active: true,
+};
+const IMPORT_PREVIEW: Schemas['ImportPreview'] = {
+  digest: 'digest',
+  acceptedRows: [
+    { rowNumber: 2, action: 'create', values: IMPORTED_BOLT, previous: null },
+  ],
+  refusedRows: [
+    {
+      rowNumber: 3,
+      name: 'Nut',
+      sku: 'N1',
+      reason: 'ambiguous_price',
+      value: '1,250',
+    },
+  ],
+};
+
 export const productRoutes = [
+  defineRoute('POST /products/import/preview', () => IMPORT_PREVIEW),
+
+  defineRoute('POST /products/import', ({ state }) => {
+    saveProduct(state, buildProduct(IMPORTED_BOLT));
+    return { createdCount: 1, updatedCount: 0 };
+  }),
+
   // The stand-in keeps no history, so every answer is the complete catalog.
   defineRoute('GET /products/changes', ({ state }) => ({
     version: 1,

@@ -1,5 +1,7 @@
 """Recognizes currency codes and signs."""
 
+import unicodedata
+
 from fieldtally.core.decimals import list_currency_codes
 from fieldtally.products.importing.schemas import RefusalReason, RefusedValueError
 
@@ -39,9 +41,10 @@ CURRENCIES_BY_SIGN = {
 
 def list_matching_currencies(mark: str) -> set[str]:
     """Return the currencies that the code or sign `mark` can mean; none for other text."""
-    if mark.upper() in list_currency_codes():
-        return {mark.upper()}
-    return CURRENCIES_BY_SIGN.get(mark.casefold().removesuffix("."), set())
+    key = unicodedata.normalize("NFKC", mark).casefold().removesuffix(".")
+    if key.upper() in list_currency_codes():
+        return {key.upper()}
+    return CURRENCIES_BY_SIGN.get(key, set())
 
 
 def resolve_currency(marks: list[str], default_currency: str) -> str:

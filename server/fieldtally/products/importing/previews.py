@@ -49,7 +49,7 @@ def validate_text(
 
 
 def parse_active(text: str, default: bool) -> bool:
-    word = normalize_text(text)
+    word = normalize_text(text).removesuffix(".")
     if word and word not in ACTIVE_WORDS | INACTIVE_WORDS:
         raise RefusedValueError(RefusalReason.INVALID_ACTIVE, text)
     return word in ACTIVE_WORDS if word else default
@@ -77,7 +77,7 @@ def parse_row(
         RefusalReason.MISSING_NAME,
         RefusalReason.INVALID_NAME,
     )
-    price = parse_price(header.get_cell(row, "unitPrice"))
+    price = parse_price(header.get_cell(row, "unitPrice"), price_list.group_separators)
     marks = [header.get_cell(row, "currency"), *price.currency_marks, *header.currency_marks]
     return ImportedValues(
         name=name,

@@ -4,6 +4,7 @@ import csv
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
+from functools import cached_property
 from itertools import islice
 
 from fieldtally.core.errors import FieldErrorCode
@@ -14,6 +15,7 @@ from fieldtally.products.importing.headers import (
     build_header,
     match_columns,
 )
+from fieldtally.products.importing.prices import find_group_separators
 from fieldtally.products.importing.tables import InvalidPriceListError, Row
 
 MAX_ROW_COUNT = 10_000
@@ -25,6 +27,12 @@ class PriceList:
     header: Header
     rows: list[Row]
     is_csv: bool
+
+    @cached_property
+    def group_separators(self) -> set[str]:
+        """A workbook gives no evidence, since its numeric cells always have a decimal point."""
+        prices = (self.header.get_cell(row, "unitPrice") for row in self.rows)
+        return find_group_separators(prices) if self.is_csv else set()
 
 
 @dataclass(frozen=True)

@@ -1,7 +1,7 @@
 """Parses a price as people write it."""
 
 import re
-import unicodedata
+from collections.abc import Iterable, Set
 from decimal import Decimal
 from typing import NamedTuple
 
@@ -14,7 +14,8 @@ MAX_TEXT_LENGTH = 60
 # A currency may stand on either side. `12,-` is a whole amount.
 PRICE_PARTS = re.compile(r"(\D*?) ?([.,]?\d(?:[\d.,' ]*\d)?)(?:[.,]-*)? ?(\D*)")
 NEGATIVE_SIGNS = re.compile(r"[-\u2212()]")
-APOSTROPHES = str.maketrans({"\u2019": "'"})
+# Full-width characters, and the typographic apostrophe of Swiss amounts.
+ASCII_FORMS = {code + 0xFEE0: code for code in range(0x21, 0x7F)} | {0x2019: ord("'")}
 
 # Its last digits are either thousands or decimals.
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
@@ -34,9 +35,7 @@ class Price(NamedTuple):
 
 def parse_amount(digits: str, text: str) -> Decimal:
     """`digits` is the numeric part of the cell `text`."""
-    if AMBIGUOUS_NUMBER.fullmatch(digits):
-        raise RefusedValueError(RefusalReason.AMBIGUOUS_PRICE, text)
-    number = PLAIN_NUMBER.fullmatch(digits) or GROUPED_NUMBER.fullmatch(digits)
+    number = GROUPED_NUMBER.fullmatch(digits) or PLAIN_NUMBER.fullmatch(digits)
     if number is None:
         raise RefusedValueError(RefusalReason.INVALID_PRICE, text)
     whole_digits = re.sub(r"\D", "", number["whole"])
@@ -49,19 +48,44 @@ def parse_amount(digits: str, text: str) -> Decimal:
     return rounded_amount
 
 
-def parse_price(text: str) -> Price:
+def split_price(text: str) -> tuple[str, ...] | None:
+    """Return the text before the number, the number, and the text after it."""
+    if len(text) > MAX_TEXT_LENGTH:
+        return None
+    normalized_text = " ".join(text.translate(ASCII_FORMS).split())
+    # The period of `Rs.50` belongs to the sign, and is no decimal separator.
+    parts = PRICE_PARTS.fullmatch(re.sub(r"(?<=[^\W\d])\.(?=\d)", ". ", normalized_text))
+    return parts.groups() if parts else None
+
+
+def find_group_separators(texts: Iterable[str]) -> set[str]:
+    """Return the separators that some price uses for thousands, and none for decimals."""
+    group_separators: set[str] = set()
+    decimal_separators: set[str] = set()
+    for _prefix, digits, _suffix in filter(None, map(split_price, texts)):
+        if AMBIGUOUS_NUMBER.fullmatch(digits):
+            continue
+        if number := GROUPED_NUMBER.fullmatch(digits):
+            group_separators.add(number["group"])
+            decimal_separators.update(set(digits) & {".", ","} - {number["group"]})
+        else:
+            decimal_separators.update(set(digits) & {".", ","})
+    return group_separators - decimal_separators
+
+
+def parse_price(text: str, group_separators: Set[str] = frozenset()) -> Price:
+    """`1,200` is refused, unless `group_separators` shows that its comma marks thousands."""
     if not text:
         raise RefusedValueError(RefusalReason.MISSING_PRICE)
-    normalized_text = unicodedata.normalize("NFKC", text).translate(APOSTROPHES)
-    # The period of `Rs.50` belongs to the sign, and is no decimal separator.
-    normalized_text = re.sub(r"(?<=[^\W\d])\.(?=\d)", ". ", normalized_text)
-    parts = PRICE_PARTS.fullmatch(normalized_text) if len(text) <= MAX_TEXT_LENGTH else None
+    parts = split_price(text)
     if parts is None:
         raise RefusedValueError(RefusalReason.INVALID_PRICE, text)
-    prefix, digits, suffix = parts.groups()
+    prefix, digits, suffix = parts
     if NEGATIVE_SIGNS.search(prefix) or NEGATIVE_SIGNS.fullmatch(suffix):
         raise RefusedValueError(RefusalReason.NEGATIVE_PRICE, text)
     currency_marks = [mark for mark in (prefix.lstrip("'+"), suffix) if mark]
     if not all(map(list_matching_currencies, currency_marks)):
         raise RefusedValueError(RefusalReason.INVALID_PRICE, text)
+    if AMBIGUOUS_NUMBER.fullmatch(digits) and group_separators.isdisjoint(digits):
+        raise RefusedValueError(RefusalReason.AMBIGUOUS_PRICE, text)
     return Price(parse_amount(digits, text), currency_marks)

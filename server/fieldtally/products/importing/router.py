@@ -15,7 +15,6 @@ FILE_ERRORS = (ErrorCode.EMPTY_FILE, ErrorCode.INVALID_PRICE_LIST, ErrorCode.VAL
 
 async def read_upload(request: Request, session: DatabaseSession) -> bytes:
     async with open_upload(request, session, max_bytes=service.MAX_PRICE_LIST_BYTES) as upload:
-        await upload.seek(0)
         return await upload.read()
 
 

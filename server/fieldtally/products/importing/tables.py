@@ -11,12 +11,13 @@ from typing import Any, NamedTuple
 from zipfile import BadZipFile, ZipFile
 from zlib import error as ZlibError  # noqa: N812
 
-from charset_normalizer import from_bytes
+from bs4 import UnicodeDammit
 from openpyxl import load_workbook
 
 from fieldtally.core.errors import ApiError, ErrorCode, FieldErrorCode
 
-ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1251"]
+# Tried in order, unless a byte order mark names the encoding.
+ENCODINGS = ["utf-8", "windows-1252"]
 DELIMITERS = ";,\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
 
@@ -77,10 +78,10 @@ def read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
 
 
 def decode_text(content: bytes) -> str:
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None:
+    decoded = UnicodeDammit(content, user_encodings=ENCODINGS)
+    if decoded.unicode_markup is None or decoded.contains_replacement_characters:
         raise build_unreadable_error()
-    return str(match)
+    return decoded.unicode_markup
 
 
 def format_number(value: float, number_format: str) -> str:

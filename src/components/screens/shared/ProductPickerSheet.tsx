@@ -1,7 +1,13 @@
 import { useState } from 'react';
 
-import { Button, Icon, IconCircle, ListRow, Text } from 'src/components/common';
-import { SearchSheet } from 'src/components/common/sheets/SearchSheet';
+import {
+  Button,
+  Icon,
+  IconCircle,
+  ListRow,
+  SearchSheet,
+  Text,
+} from 'src/components/common';
 import { useProductList } from 'src/hooks/products';
 import type { Product } from 'src/networking/products';
 import { formatMoney } from 'src/utils/money';

@@ -13,7 +13,7 @@ const recipientSchema = createFormSchema<Pick<QuoteValues, 'customerEmail'>>({
 });
 
 /** A fault that `draftSchema` does not find, as a sentence for the user. */
-export interface Violation {
+interface Violation {
   path: Path<QuoteValues>;
   message: string;
 }

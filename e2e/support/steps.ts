@@ -36,6 +36,7 @@ function isAppFile(url: URL): boolean {
 export async function setOnline(page: Page, isOnline: boolean) {
   const context = page.context();
   if (isOnline) {
+    await context.setOffline(false);
     await context.unroute(isAppFile);
   } else {
     await context.route(isAppFile, route => {
@@ -43,6 +44,6 @@ export async function setOnline(page: Page, isOnline: boolean) {
       const file = pathname === '/' ? 'index.html' : pathname;
       return route.fulfill({ path: path.join(BUILD_DIRECTORY, file) });
     });
+    await context.setOffline(true);
   }
-  await context.setOffline(!isOnline);
 }

@@ -56,7 +56,11 @@ export const formatLongDay = createFormatter({
 /** "Monday". */
 export const formatWeekday = createFormatter({ weekday: 'long' });
 
-const formatMonthDay = createFormatter({ day: 'numeric', month: 'short' });
+/** "8 Jan". */
+export const formatMonthDay = createFormatter({
+  day: 'numeric',
+  month: 'short',
+});
 
 /** "8 Jan", with the year when it is not the current one. */
 export function formatShortDate(date: DateInput): string {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import type { MapViewProps } from 'src/platform';
@@ -15,10 +15,14 @@ const COLORS = {
 
 const EDGE_PADDING = 64;
 
+function getRange(values: number[]): number {
+  return Math.max(...values) - Math.min(...values);
+}
+
 /** Returns the position of `value` within the range of `values`, in percent. */
 function getPercentage(value: number, values: number[]): string {
   const minimum = Math.min(...values);
-  const range = Math.max(...values) - minimum;
+  const range = getRange(values);
   return `${range === 0 ? 50 : ((value - minimum) / range) * 100}%`;
 }
 
@@ -60,11 +64,13 @@ function Background({ colorScheme }: Pick<MapViewProps, 'colorScheme'>) {
 
 /** Plots the markers relative to each other. It loads no tiles. */
 export function MapView({
+  positions,
   markers,
   colorScheme,
   bottomInset,
   style,
   onMarkerPress,
+  onScaleChange,
   onTilesLoaded,
 }: MapViewProps) {
   const handleMount = useEffectEvent(onTilesLoaded);
@@ -72,11 +78,20 @@ export function MapView({
     handleMount();
   }, []);
 
-  const latitudes = markers.map(marker => marker.lat);
-  const longitudes = markers.map(marker => marker.lng);
+  const latitudes = positions.map(position => position.lat);
+  const longitudes = positions.map(position => position.lng);
+
+  const [size, setSize] = useState({ width: Infinity, height: Infinity });
+  const lat =
+    getRange(latitudes) / (size.height - 2 * EDGE_PADDING - bottomInset);
+  const lng = getRange(longitudes) / (size.width - 2 * EDGE_PADDING);
+  const handleScaleChange = useEffectEvent(onScaleChange);
+  useEffect(() => {
+    handleScaleChange({ lat, lng });
+  }, [lat, lng]);
 
   return (
-    <View style={style}>
+    <View style={style} onLayout={event => setSize(event.nativeEvent.layout)}>
       <Background colorScheme={colorScheme} />
       <div
         style={{

@@ -4,7 +4,7 @@ import GoogleMap, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import type { MapViewProps } from 'src/platform';
 
-import { getCoordinatesToFit } from './mapCamera';
+import { getCoordinatesToFit, getMapScale } from './mapCamera';
 
 const EDGE_PADDING = { top: 56, right: 56, bottom: 56, left: 56 };
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -15,41 +15,39 @@ export function MapView(props: MapViewProps) {
 }
 
 function MarkerMap({
+  positions,
   markers,
   colorScheme,
   bottomInset,
   style,
   onMarkerPress,
+  onScaleChange,
   onTilesLoaded,
 }: MapViewProps) {
   const mapRef = useRef<GoogleMap>(null);
   const fittedIdsRef = useRef('');
   const [isReady, setIsReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const hasSize = width > 0 && height > 0;
 
   useEffect(() => {
-    const markerIds = markers
-      .map(marker => marker.id)
+    const positionIds = positions
+      .map(position => position.id)
       .sort()
       .join();
     // Android throws when it fits no coordinates, or a map without a size.
-    const canFit = isReady && hasSize && markers.length > 0;
-    if (canFit && markerIds !== fittedIdsRef.current) {
-      mapRef.current?.fitToCoordinates(getCoordinatesToFit(markers), {
+    const canFit = isReady && hasSize && positions.length > 0;
+    if (canFit && positionIds !== fittedIdsRef.current) {
+      mapRef.current?.fitToCoordinates(getCoordinatesToFit(positions), {
         edgePadding: EDGE_PADDING,
         animated: false,
       });
-      fittedIdsRef.current = markerIds;
+      fittedIdsRef.current = positionIds;
     }
-  }, [markers, isReady, hasSize]);
+  }, [positions, isReady, hasSize]);
 
   return (
-    <View
-      style={style}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setHasSize(layout.width > 0 && layout.height > 0)
-      }
-    >
+    <View style={style} onLayout={event => setSize(event.nativeEvent.layout)}>
       <GoogleMap
         ref={mapRef}
         provider={PROVIDER_GOOGLE}
@@ -60,6 +58,11 @@ function MarkerMap({
         rotateEnabled={false}
         onMapReady={() => setIsReady(true)}
         onMapLoaded={() => onTilesLoaded()}
+        onRegionChangeComplete={region => {
+          if (hasSize) {
+            onScaleChange(getMapScale(region, width));
+          }
+        }}
         style={StyleSheet.absoluteFill}
       >
         {markers.map(marker => (

@@ -31,6 +31,7 @@ export function FeedbackRow({
       leading={<IconCircle icon={kind.icon} tone={kind.tone} />}
       title={feedback.customerName}
       subtitle={joinParts(
+        showsOwner && feedback.ownerName,
         feedback.productName,
         feedback.description.replace(/\s+/g, ' '),
       )}
@@ -49,10 +50,7 @@ export function FeedbackRow({
             />
           )}
           {feedback.priority === 'high' && <Badge label="High" tone="danger" />}
-          <Badge
-            label={showsOwner ? feedback.ownerName : kind.label}
-            tone="neutral"
-          />
+          <Badge label={kind.label} tone="neutral" />
         </>
       }
       control={control}

@@ -39,7 +39,7 @@ export function SegmentedControl<Value>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 variant="label"
-                color={isSelected ? 'onBrand' : 'secondary'}
+                color={isSelected ? 'brand' : 'secondary'}
                 numberOfLines={1}
               >
                 {option.label}
@@ -67,7 +67,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
-    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
-  selected: { backgroundColor: colors.brand },
+  selected: { borderColor: colors.brand, backgroundColor: colors.card },
 }));

@@ -51,7 +51,7 @@ function StakeholderForm({ stakeholder, product }: StakeholderFormOptions) {
       }
     >
       {draft.hasRestoredDraft && <DraftBanner onDiscard={draft.discardDraft} />}
-      {product && !stakeholder && <ExistingStakeholderRow product={product} />}
+      {product && !stakeholder && <ExistingStakeholderRow />}
       <TextField
         control={control}
         name="name"

@@ -8,17 +8,12 @@ import {
   RowGroup,
 } from 'src/components/common';
 import { useStakeholderList } from 'src/hooks/stakeholders';
-import type { ProductReference } from 'src/networking/stakeholders';
 import type { ScreenProps } from 'src/routes/types';
 
 const ALL_STAKEHOLDERS = {};
 
-/** Offers to add `product` to an existing stakeholder instead of a new one. */
-export function ExistingStakeholderRow({
-  product,
-}: {
-  product: ProductReference;
-}) {
+/** Switches the form to an existing stakeholder, and keeps its product. */
+export function ExistingStakeholderRow() {
   const navigation =
     useNavigation<ScreenProps<'StakeholderForm'>['navigation']>();
   const { items } = useStakeholderList(ALL_STAKEHOLDERS, { mode: 'complete' });
@@ -32,8 +27,7 @@ export function ExistingStakeholderRow({
         <ListRow
           leading={<IconCircle icon="account-search-outline" tone="info" />}
           title="Already a stakeholder?"
-          subtitle={`Give them ${product.name} too`}
-          subtitleLineCount={2}
+          subtitle="Add this product to their list"
           hasChevron
           onPress={() => setIsChoosing(true)}
         />

@@ -13,6 +13,7 @@ from fieldtally.core.error_handlers import add_error_handlers
 from fieldtally.core.errors import ErrorCode, declare_errors
 from fieldtally.core.resources import open_resources
 from fieldtally.core.settings import Settings
+from fieldtally.customers.router import router as customers_router
 from fieldtally.dashboard.router import router as dashboard_router
 from fieldtally.entries.router import router as entries_router
 from fieldtally.events.listener import open_event_hub
@@ -51,6 +52,7 @@ ROUTERS = [
     product_import_router,
     exports_router,
     pages_router,
+    customers_router,
     dashboard_router,
     events_router,
 ]

@@ -47,6 +47,7 @@ export function useResourceList<
   });
   const { data } = query;
   const hasCurrentAnswer = isOnline && query.isSuccess;
+  const hasMore = hasCurrentAnswer && query.hasNextPage;
 
   const items = useMemo(() => {
     const records = hasCurrentAnswer
@@ -62,9 +63,10 @@ export function useResourceList<
     isLoading: isOnline && query.isPending && items.length === 0,
     errorMessage: isOnline && query.error ? getErrorMessage(query.error) : null,
     isOffline: !isOnline,
+    hasMore,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {
-      if (hasCurrentAnswer && query.hasNextPage && !query.isFetchingNextPage) {
+      if (hasMore && !query.isFetchingNextPage) {
         query.fetchNextPage();
       }
     },

@@ -17,6 +17,7 @@ import { StakeholderFormScreen } from 'src/components/screens/admin/StakeholderF
 import { StakeholdersScreen } from 'src/components/screens/admin/Stakeholders';
 import { TeamScreen } from 'src/components/screens/admin/Team';
 import { TeamMapScreen } from 'src/components/screens/admin/TeamMap';
+import { CustomerScreen } from 'src/components/screens/customers/Customer';
 import { EntryDetailScreen } from 'src/components/screens/entries/EntryDetail';
 import { EntryFormScreen } from 'src/components/screens/entries/EntryForm';
 import { FeedbackScreen } from 'src/components/screens/feedback/Feedback';
@@ -51,6 +52,7 @@ export function MainStack() {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+      <Stack.Screen name="Customer" component={CustomerScreen} />
       <Stack.Screen name="FeedbackDetail" component={FeedbackDetailScreen} />
       <Stack.Screen name="ShareHistory" component={ShareHistoryScreen} />
       <Stack.Screen

@@ -85,6 +85,7 @@ export type MainParamList = {
     | { stakeholderId?: string; product?: ProductReference }
     | undefined;
   TeamMap: undefined;
+  Customer: { name: string };
 };
 
 type StackParamList = AuthParamList & MainParamList;

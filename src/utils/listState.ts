@@ -5,6 +5,8 @@ export interface ListState<Item> {
   isLoading: boolean;
   errorMessage: string | null;
   isOffline: boolean;
+  /** True while the server has a further page. */
+  hasMore: boolean;
   isLoadingMore: boolean;
   loadMore(): void;
   refresh(): Promise<void>;

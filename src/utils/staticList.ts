@@ -9,6 +9,7 @@ export function createStaticList<Item>(
     isLoading: false,
     errorMessage: null,
     isOffline: false,
+    hasMore: false,
     isLoadingMore: false,
     loadMore() {},
     async refresh() {},

@@ -3,7 +3,7 @@ import Joi from 'joi';
 const MAX_EMAIL_LENGTH = 254;
 // Joi's `email()` refuses international domains on React Native, whose `URL`
 // has no punycode. The server applies the strict check.
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+export const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 const MIN_YEAR = 2000;
 const MAX_YEAR = 2099;
 

@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, Index, ScalarSelect, Select, exists, func, se
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
 from fieldtally.core.search import Searchable, create_search_index
+from fieldtally.customers.models import build_name_key, create_customer_indexes
 from fieldtally.files.models import StoredFile
 from fieldtally.mail.models import MailStatus, OutboxMessage
 from fieldtally.products.models import Product
@@ -67,6 +68,7 @@ class Feedback(Searchable, SyncedRecord):
         Index(None, "status", "created_at", "id"),
         Index(None, "product_id", "created_at", "id"),
         create_search_index(__tablename__),
+        *create_customer_indexes("created_at"),
     )
 
     kind: Mapped[FeedbackKind]
@@ -100,6 +102,9 @@ class Feedback(Searchable, SyncedRecord):
             .correlate_except(Stakeholder, stakeholder_products)
             .scalar_subquery()
         )
+
+    def set_name_keys(self) -> None:
+        self.customer_key = build_name_key(self.customer_name)
 
     def list_search_values(self) -> list[str]:
         return [self.customer_name, self.product_name, self.description]

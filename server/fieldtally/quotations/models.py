@@ -11,6 +11,7 @@ from fieldtally.core.decimals import PERCENTAGE_COLUMN
 from fieldtally.core.models import Base
 from fieldtally.core.search import Searchable, create_search_index
 from fieldtally.core.time import get_current_time
+from fieldtally.customers.models import build_name_key, create_customer_indexes
 from fieldtally.files.models import StoredFile
 from fieldtally.quotations.values import QuotationEvent, QuotationEventType, QuoteItem, SchemaList
 from fieldtally.sync.models import SyncedRecord
@@ -47,6 +48,7 @@ class Quotation(Searchable, SyncedRecord):
         Index(None, "outcome", "dated_at", "id"),
         Index(None, "expires_at", postgresql_where=text("outcome IN ('awaiting', 'opened')")),
         create_search_index(__tablename__),
+        *create_customer_indexes("dated_at"),
     )
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
 
@@ -126,6 +128,9 @@ class Quotation(Searchable, SyncedRecord):
             self.add_event(
                 QuotationEventType.SENT, at=self.sent_at, recipient_email=self.customer_email
             )
+
+    def set_name_keys(self) -> None:
+        self.customer_key = build_name_key(self.customer_name)
 
     def list_search_values(self) -> list[str | None]:
         descriptions = [item.description for item in self.items]

@@ -6,10 +6,11 @@ from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from fieldtally.core.models import Base
 from fieldtally.core.time import get_current_time
+from fieldtally.customers.models import HasCustomer
 from fieldtally.users.models import User
 
 
-class SyncedRecord(Base):
+class SyncedRecord(HasCustomer, Base):
     """A record that one user owns and writes from the app's outbox, under a client-made id."""
 
     __abstract__ = True

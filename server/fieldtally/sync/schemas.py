@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from fieldtally.core.pagination import SearchFilter
-from fieldtally.core.schemas import Instant, Schema
+from fieldtally.core.schemas import Instant, Name, Schema
 
 MAX_REVISION = 2**31 - 1
 
@@ -26,5 +26,8 @@ class SyncedRecordWrite(Schema):
 
 class SyncedRecordFilters(SearchFilter):
     owner_id: UUID | None = None
+    customer: Name | None = Field(
+        default=None, description="The whole name of a customer, without case or accents."
+    )
     start_at: Instant | None = Field(default=None, description="Inclusive.")
     end_at: Instant | None = Field(default=None, description="Exclusive.")

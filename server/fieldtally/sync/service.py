@@ -14,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldtally.core.database import acquire_lock
 from fieldtally.core.errors import ApiError, ErrorCode, NotFoundError
+from fieldtally.customers.models import build_name_key
 from fieldtally.sync.models import SyncedRecord, Tombstone
 from fieldtally.sync.schemas import SyncedRecordFilters
 from fieldtally.users.models import User
@@ -33,10 +34,12 @@ def select_filtered(
     filters: SyncedRecordFilters,
     time_column: SQLColumnExpression[datetime | None],
 ) -> Select[RecordT]:
-    """Select the visible records that pass the owner and period filters, without the search."""
+    """Select the visible records that pass the shared filters, without the search."""
     statement = select_visible(model, user)
     if filters.owner_id is not None:
         statement = statement.where(model.owner_id == filters.owner_id)
+    if filters.customer is not None:
+        statement = statement.where(model.customer_key == build_name_key(filters.customer))
     if filters.start_at is not None:
         statement = statement.where(time_column >= filters.start_at)
     if filters.end_at is not None:

@@ -19,7 +19,9 @@ YESTERDAY = NOW - timedelta(days=1)
 
 async def insert_entries(session, owner, entry_count, notes=""):
     values = {"owner_id": owner.id, "type": "call", "occurred_at": NOW, "notes": notes}
-    values |= dict.fromkeys(("contact_name", "company", "search_text"), "")
+    values |= dict.fromkeys(
+        ("contact_name", "contact_key", "company", "customer_key", "search_text"), ""
+    )
     rows = select(func.gen_random_uuid(), *map(literal, values.values())).select_from(
         func.generate_series(1, entry_count)
     )

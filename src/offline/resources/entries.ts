@@ -5,6 +5,7 @@ import {
   fetchEntryPage,
 } from 'src/networking/entries';
 import type { Resource } from 'src/offline/resource';
+import { getCustomerName, matchesCustomer } from 'src/utils/customerNames';
 import {
   compareNewestFirst,
   matchesPeriod,
@@ -32,6 +33,7 @@ export const entryResource: Resource<Entry, EntryFilters> = {
   fetchRecord: fetchEntry,
   matchesFilters: (entry, filters) =>
     matchesValue(filters.ownerId, entry.ownerId) &&
+    matchesCustomer(filters.customer, getCustomerName(entry)) &&
     matchesValue(filters.type, entry.type) &&
     matchesPeriod(filters, entry.occurredAt) &&
     matchesFollowUp(entry, filters) &&

@@ -5,6 +5,7 @@ import {
   fetchFeedbackPage,
 } from 'src/networking/feedback';
 import type { Resource } from 'src/offline/resource';
+import { matchesCustomer } from 'src/utils/customerNames';
 import {
   compareNewestFirst,
   matchesPeriod,
@@ -18,6 +19,7 @@ export const feedbackResource: Resource<Feedback, FeedbackFilters> = {
   fetchRecord: fetchFeedback,
   matchesFilters: (feedback, filters) =>
     matchesValue(filters.ownerId, feedback.ownerId) &&
+    matchesCustomer(filters.customer, feedback.customerName) &&
     matchesValue(filters.status, feedback.status) &&
     matchesValue(filters.kind, feedback.kind) &&
     matchesValue(filters.productId, feedback.productId) &&

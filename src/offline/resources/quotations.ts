@@ -5,6 +5,7 @@ import {
   type QuotationFilters,
 } from 'src/networking/quotations';
 import type { Resource } from 'src/offline/resource';
+import { matchesCustomer } from 'src/utils/customerNames';
 import {
   compareNewestFirst,
   matchesPeriod,
@@ -23,6 +24,7 @@ export const quotationResource: Resource<Quotation, QuotationFilters> = {
   fetchRecord: fetchQuotation,
   matchesFilters: (quotation, filters) =>
     matchesValue(filters.ownerId, quotation.ownerId) &&
+    matchesCustomer(filters.customer, quotation.customerName) &&
     matchesValue(filters.status, quotation.status) &&
     matchesValue(filters.outcome, quotation.outcome) &&
     matchesPeriod(filters, getListedAt(quotation)) &&

@@ -7,6 +7,7 @@ import {
 import { defineRoute, getRecord, type Schemas } from 'dev/testing/api/route';
 import { type ApiState, sendMail } from 'dev/testing/api/state';
 import { buildFeedback } from 'dev/testing/feedbackFactories';
+import { matchesCustomer } from 'src/utils/customerNames';
 
 type Feedback = Schemas['Feedback'];
 
@@ -44,6 +45,7 @@ export const feedbackRoutes = [
       .filter(
         feedback =>
           matchesOwner(feedback.ownerId, user, query) &&
+          matchesCustomer(query.customer, feedback.customerName) &&
           matchesPeriod(feedback.createdAt, query) &&
           matchesSearch(
             [feedback.customerName, feedback.productName, feedback.description],

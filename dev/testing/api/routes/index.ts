@@ -1,6 +1,7 @@
 import type { Route } from 'dev/testing/api/route';
 
 import { authRoutes } from './auth';
+import { customerRoutes } from './customers';
 import { dashboardRoutes } from './dashboard';
 import { entryRoutes } from './entries';
 import { exportRoutes } from './exports';
@@ -26,5 +27,6 @@ export const routes: Route[] = [
   ...feedbackRoutes,
   ...stakeholderRoutes,
   ...exportRoutes,
+  ...customerRoutes,
   ...userRoutes,
 ];

@@ -19,6 +19,7 @@ import {
   buildItem,
 } from 'dev/testing/quotationFactories';
 import { getListedAt } from 'src/offline/resources/quotations';
+import { matchesCustomer } from 'src/utils/customerNames';
 
 type Quotation = Schemas['Quotation'];
 
@@ -55,6 +56,7 @@ function listQuotations(
     .filter(
       quotation =>
         matchesOwner(quotation.ownerId, user, query) &&
+        matchesCustomer(query.customer, quotation.customerName) &&
         matchesPeriod(getListedAt(quotation), query) &&
         matchesSearch(
           [

@@ -29,6 +29,7 @@ function TestList({
         isLoading: false,
         errorMessage: null,
         isOffline: false,
+        hasMore: false,
         isLoadingMore: false,
         loadMore: jest.fn(),
         refresh: jest.fn(),

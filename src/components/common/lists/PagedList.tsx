@@ -31,6 +31,8 @@ interface PagedListProps<Item> extends ListPlaceholderProps<Item> {
   layout?: 'rows' | 'grid';
   /** Search and filters, pinned above the rows. */
   toolbar?: ReactNode;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
   floatingAction?: IconAction;
   offlineMessage?: string;
 }
@@ -40,6 +42,7 @@ export function PagedList<Item extends { id: string }>({
   getSectionTitle,
   layout = 'rows',
   toolbar,
+  header,
   floatingAction,
   offlineMessage = "You're offline. Showing what's saved on this phone.",
   ...placeholderProps
@@ -105,6 +108,7 @@ export function PagedList<Item extends { id: string }>({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
+        ListHeaderComponent={header}
         ListEmptyComponent={<ListPlaceholder {...placeholderProps} />}
         ListFooterComponent={
           list.isLoadingMore ? (

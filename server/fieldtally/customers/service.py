@@ -1,0 +1,127 @@
+"""Suggestions, derived from the names in the entries, quotations and feedback that a user sees."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    cast,
+    literal,
+    select,
+    true,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import TSQUERY, distinct_on
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fieldtally.customers.models import build_name_key
+from fieldtally.customers.schemas import SuggestionKind, SuggestionQuery
+from fieldtally.entries.models import Entry
+from fieldtally.feedback.models import Feedback
+from fieldtally.quotations.models import Quotation
+from fieldtally.sync.models import SyncedRecord
+from fieldtally.sync.service import select_visible
+from fieldtally.users.models import User
+
+WINDOW_ROW_COUNT = 1000
+# A draft may hold a half-typed address.
+COMPLETE_EMAIL_PATTERN = r"^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$"
+EMPTY_TEXT = literal("")
+
+Names = Select[*tuple[Any, ...]]
+
+
+def select_names(
+    model: type[SyncedRecord],
+    user: User,
+    company: SQLColumnExpression[str],
+    activity_at: SQLColumnExpression[datetime],
+    contact_name: SQLColumnExpression[str] = EMPTY_TEXT,
+    contact_key: SQLColumnExpression[str] = EMPTY_TEXT,
+) -> Names:
+    return select_visible(model, user).with_only_columns(
+        company.label("company"),
+        contact_name.label("contact_name"),
+        activity_at.label("last_activity_at"),
+        contact_key.label("contact_key"),
+        model.customer_key,
+        model.name_words,
+    )
+
+
+def list_sources(user: User, kind: SuggestionKind) -> list[Names]:
+    entries = select_names(
+        Entry, user, Entry.company, Entry.occurred_at, Entry.contact_name, Entry.contact_key
+    )
+    if kind is SuggestionKind.CONTACT:
+        return [entries]
+    return [
+        entries,
+        select_names(Quotation, user, Quotation.customer_name, Quotation.dated_at),
+        select_names(Feedback, user, Feedback.customer_name, Feedback.created_at),
+    ]
+
+
+def select_window(source: Names) -> Names:
+    """Select the newest `WINDOW_ROW_COUNT` rows of `source`."""
+    newest_first = source.order_by(source.selected_columns.last_activity_at.desc())
+    return select(newest_first.limit(WINDOW_ROW_COUNT).subquery())
+
+
+def build_prefix_condition(name_words: ColumnElement[str], search_text: str) -> ColumnElement[bool]:
+    words = build_name_key(search_text).replace("\\", "\\\\").replace("'", "''").split()
+    prefixes = " & ".join(f"'{word}':*" for word in words)
+    return name_words.bool_op("@@")(cast(prefixes, TSQUERY)) if words else true()
+
+
+def select_email(user: User, customer_key: ColumnElement[str]) -> ScalarSelect[str]:
+    return (
+        select_visible(Quotation, user)
+        .with_only_columns(Quotation.customer_email)
+        .where(
+            Quotation.customer_key == customer_key,
+            Quotation.customer_email.regexp_match(COMPLETE_EMAIL_PATTERN),
+        )
+        .order_by(Quotation.dated_at.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+
+
+def select_suggestions(user: User, sources: list[Names], query: SuggestionQuery) -> Names:
+    """Select the newest match in `sources` of each customer or contact, newest first."""
+    names = union_all(*sources).subquery()
+    keys = [names.c.customer_key]
+    if query.kind is SuggestionKind.CONTACT:
+        keys.append(names.c.contact_key)
+    matches = (
+        select(
+            names.c.company, names.c.contact_name, names.c.last_activity_at, names.c.customer_key
+        )
+        .where(
+            build_prefix_condition(names.c.name_words, query.search_text),
+            names.c.customer_key != "",
+        )
+        .ext(distinct_on(*keys))
+        .order_by(*keys, names.c.last_activity_at.desc())
+        .subquery()
+    )
+    email = select_email(user, matches.c.customer_key).label("email")
+    return select(matches, email).order_by(matches.c.last_activity_at.desc()).limit(query.limit)
+
+
+async def list_suggestions(
+    session: AsyncSession, *, user: User, query: SuggestionQuery
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    """A bounded window fills the list for a common prefix, and the index resolves a rare one."""
+    sources = list_sources(user, query.kind)
+    windows = [select_window(source) for source in sources]
+    rows = (await session.execute(select_suggestions(user, windows, query))).all()
+    if len(rows) == query.limit or not build_name_key(query.search_text):
+        return rows
+    return (await session.execute(select_suggestions(user, sources, query))).all()

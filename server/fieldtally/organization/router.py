@@ -52,6 +52,6 @@ async def delete_logo(
 
 
 @router.get("/options")
-async def list_regional_options(_manager: CurrentManager) -> schemas.RegionalOptions:
+async def list_regional_options(_user: CurrentUser) -> schemas.RegionalOptions:
     """List the currencies in use today and the time zones of every country."""
     return regions.list_regional_options()

@@ -78,8 +78,8 @@ async def test_a_salesperson_is_told_of_a_change(manager_client, salesperson, op
     assert (await receive_event(socket))["type"] == "organization.updated"
 
 
-async def test_the_options_have_readable_names(manager_client):
-    options = (await manager_client.get("/organization/options")).json()
+async def test_the_options_have_readable_names(salesperson_client):
+    options = (await salesperson_client.get("/organization/options")).json()
 
     assert {"code": "EUR", "name": "Euro"} in options["currencies"]
     assert {"name": "Asia/Kolkata", "country": "India"} in options["timeZones"]

@@ -66,7 +66,7 @@ export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
         title="Products"
         actions={
           <IconButton
-            icon="file-import-outline"
+            icon="tray-arrow-up"
             label="Import price list"
             onPress={() => navigation.navigate('ProductImport')}
           />

@@ -108,7 +108,7 @@ export function LogoCard({ storageId }: { storageId: string | null }) {
       <RowGroup>
         <ListRow
           title={storageId ? 'Change logo' : 'Add logo'}
-          subtitle="PNG or JPG, up to 10 MB"
+          subtitle="A PNG or JPG picture"
           subtitleLineCount={2}
           leading={<View style={styles.thumbnail}>{renderThumbnail()}</View>}
           onPress={isPending ? undefined : () => setOpenSheet('source')}

@@ -76,7 +76,7 @@ export function ProductEditor({
         control={control}
         name="sku"
         label={PRODUCT_LABELS.sku}
-        hint="Your own code for this product. Each product needs a different one."
+        hint="Your own code, different for each product."
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -39,9 +39,7 @@ export function FormatGuide() {
         <Text role="heading" variant="heading">
           Bring in your spreadsheet
         </Text>
-        <Text color="secondary">
-          A CSV or XLSX file like this, up to 10,000 rows and 5 MB.
-        </Text>
+        <Text color="secondary">CSV or XLSX, up to 5 MB and 10,000 rows.</Text>
       </View>
       <RowGroup>
         {EXAMPLE_ROWS.map(([name, sku, price], index) => {

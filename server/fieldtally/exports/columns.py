@@ -1,6 +1,8 @@
 """The columns of each export. Text that a user typed passes through `escape_formula`."""
 
-from sqlalchemy import case, func
+from functools import cache
+
+from sqlalchemy import ColumnElement, Float, SQLColumnExpression, case, func
 
 from fieldtally.entries.models import Entry
 from fieldtally.exports.spreadsheet import Column, create_time_formatter, escape_formula
@@ -11,9 +13,15 @@ from fieldtally.users.models import User
 MEMBER_COLUMN = Column("Member", User.name, escape_formula)
 
 
+@cache
 def format_choice(value: str | None) -> str:
     """Return the app's label for an entry type, a quotation status or an outcome."""
     return "No response" if value == QuotationOutcome.AWAITING else (value or "").capitalize()
+
+
+def round_coordinate(degrees: SQLColumnExpression[float | None]) -> ColumnElement[float]:
+    """Keep five decimals, which is about one metre."""
+    return func.round(degrees * 1e5, type_=Float) / 1e5
 
 
 def list_entry_columns(time_zone: str) -> list[Column]:
@@ -27,8 +35,8 @@ def list_entry_columns(time_zone: str) -> list[Column]:
         Column("Notes", Entry.notes, escape_formula),
         Column("Follow-up due", Entry.follow_up_at, format_time),
         Column("Follow-up done", Entry.follow_up_done_at, format_time),
-        Column("Latitude", Entry.latitude),
-        Column("Longitude", Entry.longitude),
+        Column("Latitude", round_coordinate(Entry.latitude)),
+        Column("Longitude", round_coordinate(Entry.longitude)),
     ]
 
 

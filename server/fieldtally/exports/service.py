@@ -78,7 +78,9 @@ async def fetch_rows(
     )
     position, record_id, *values = matches.c
     statement = select(*values).order_by(*keyset.build_ordering(position, record_id))
-    rows = (await session.execute(statement)).all()
+    # Executing on the connection skips the ORM's processing of each row.
+    connection = await session.connection()
+    rows = (await connection.execute(statement)).all()
     if len(rows) > MAX_ROW_COUNT:
         message = f"The filters match more than {MAX_ROW_COUNT} rows; narrow them."
         raise ApiError(ErrorCode.EXPORT_TOO_LARGE, message)

@@ -41,7 +41,10 @@ def create_time_formatter(time_zone: str) -> Callable[[datetime | None], str]:
     zone = ZoneInfo(time_zone)
 
     def format_time(instant: datetime | None) -> str:
-        return instant.astimezone(zone).isoformat(" ")[:16] if instant else ""
+        if instant is None:
+            return ""
+        local = instant.astimezone(zone)
+        return f"{local.date().isoformat()} {local.time().isoformat('minutes')}"
 
     return format_time
 

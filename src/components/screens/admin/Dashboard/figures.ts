@@ -35,8 +35,21 @@ export function getEntryChange({
     : { label: `▼ ${amount}`, spokenLabel: `Down ${amount}`, tone: 'warning' };
 }
 
-export function formatEntryCount(entryCount: number): string {
+function formatEntryCount(entryCount: number): string {
   return formatCount(entryCount, 'entry', 'entries');
+}
+
+/** "410 entries, down from 426". */
+export function compareEntryCounts({
+  entryCount,
+  previousEntryCount,
+}: EntrySummary): string {
+  const total = formatEntryCount(entryCount);
+  if (previousEntryCount === 0 || previousEntryCount === entryCount) {
+    return total;
+  }
+  const direction = entryCount > previousEntryCount ? 'up' : 'down';
+  return `${total}, ${direction} from ${formatNumber(previousEntryCount)}`;
 }
 
 /** The spoken summary of the line chart. `days` must not be empty. */

@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildEntry, buildManager, buildUser } from 'dev/testing/factories';
 import { renderApp } from 'dev/testing/renderApp';
 import { pressButton, pressRadio } from 'dev/testing/steps';
+import { getTimeZone } from 'src/utils/dates';
 
 const sam = buildUser({ name: 'Sam Rivera' });
 const lena = buildUser({ name: 'Lena Fischer' });
@@ -59,4 +60,48 @@ it("offers no Edit on another member's entry", async () => {
 
   await screen.findByText('Logged by');
   expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
+});
+
+describe('Export', () => {
+  it('sends the filters and the time zone', async () => {
+    const { api } = await openReview();
+    await pressButton('Member: All members');
+    await pressRadio('Sam Rivera');
+
+    await pressButton('Export');
+
+    await screen.findByText(/^Sending/);
+    expect(api.getRequests('POST /entries/export')[0].body).toEqual({
+      ownerId: sam.id,
+      timeZone: getTimeZone(),
+    });
+  });
+
+  it('reports the row count', async () => {
+    await openReview();
+
+    await pressButton('Export');
+
+    expect(
+      await screen.findByText('Sending 1 row to maya.chen@company.example'),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks for a narrower filter when the set is too large', async () => {
+    const { api } = await openReview();
+    api.forceError('POST /entries/export', 422, 'export_too_large');
+
+    await pressButton('Export');
+
+    expect(await screen.findByText(/Narrow the filter/)).toBeOnTheScreen();
+  });
+
+  it('needs a connection', async () => {
+    const { device } = await openReview();
+    await act(async () => device.setOnline(false));
+
+    await pressButton('Export');
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  });
 });

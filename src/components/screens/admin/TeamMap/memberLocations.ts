@@ -1,19 +1,22 @@
 import dayjs from 'dayjs';
 
 import type { User } from 'src/networking/users';
+import type { MapScale } from 'src/platform';
 import type { Tone } from 'src/theme';
 import { formatDay, formatTime } from 'src/utils/dates';
 import { compareNewestFirst } from 'src/utils/filters';
 
-/** About 50 metres: closer markers overlap even at street level. */
-const GROUPING_DISTANCE_DEGREES = 0.0005;
+/** About 50 metres, the accuracy of a fix: closer positions are one spot. */
+const MIN_DISTANCE_DEGREES = 0.0005;
+/** The size of a marker with its time, in points. */
+const MARKER_SIZE = { width: 48, height: 60 };
 const RECENT_MINUTE_COUNT = 60;
 
 export interface LocatedMember extends User {
   lastLocation: NonNullable<User['lastLocation']>;
 }
 
-/** Members at one position. The first has the newest report. */
+/** Members who share a marker. The first has the newest report. */
 export type MemberGroup = [LocatedMember, ...LocatedMember[]];
 
 export type LocationAge = 'recent' | 'today' | 'old';
@@ -33,18 +36,26 @@ export function listLocatedMembers(members: readonly User[]): LocatedMember[] {
     );
 }
 
+/** Groups the members whose markers would overlap at `scale`. */
 export function groupByPosition(
   members: readonly LocatedMember[],
+  scale: MapScale,
 ): MemberGroup[] {
+  const latDistance = Math.max(
+    scale.lat * MARKER_SIZE.height,
+    MIN_DISTANCE_DEGREES,
+  );
+  const lngDistance = Math.max(
+    scale.lng * MARKER_SIZE.width,
+    MIN_DISTANCE_DEGREES,
+  );
   const groups: MemberGroup[] = [];
   for (const member of members) {
     const { lat, lng } = member.lastLocation;
     const group = groups.find(
       candidate =>
-        Math.abs(candidate[0].lastLocation.lat - lat) <
-          GROUPING_DISTANCE_DEGREES &&
-        Math.abs(candidate[0].lastLocation.lng - lng) <
-          GROUPING_DISTANCE_DEGREES,
+        Math.abs(candidate[0].lastLocation.lat - lat) < latDistance &&
+        Math.abs(candidate[0].lastLocation.lng - lng) < lngDistance,
     );
     if (group) {
       group.push(member);
@@ -53,14 +64,6 @@ export function groupByPosition(
     }
   }
   return groups;
-}
-
-/** Unlike the id of the first member, it survives a newer report by another. */
-export function getGroupId(group: MemberGroup): string {
-  return group
-    .map(member => member.id)
-    .sort()
-    .join();
 }
 
 export function getLocationAge(reportedAt: string, now: Date): LocationAge {

@@ -1,30 +1,33 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { Badge } from 'src/components/common';
 import {
+  compareEntryCounts,
   describeEntries,
-  formatEntryCount,
   getEntryChange,
 } from 'src/components/screens/admin/Dashboard/figures';
 import { useChartTheme } from 'src/components/screens/admin/Dashboard/useChartTheme';
 import type { Dashboard } from 'src/networking/dashboard';
 import { spacing } from 'src/theme';
-import { countDaysFromToday, formatShortDate } from 'src/utils/dates';
+import { countDaysFromToday, formatMonthDay } from 'src/utils/dates';
 import { formatNumber } from 'src/utils/text';
 
 import { EmptyReport, ReportCard } from './ReportCard';
 
 const CHART_HEIGHT = 168;
 const MAX_DOT_COUNT = 14;
+const NO_SELECTION = -1;
 /** The axis has about four steps, which must be whole numbers. */
 const MIN_AXIS_MAXIMUM = 4;
 
 function EntriesChart({ summary }: { summary: Dashboard['entries'] }) {
   const theme = useChartTheme();
+  const [selectedIndex, setSelectedIndex] = useState(NO_SELECTION);
   const width = useWindowDimensions().width - 2 * (spacing.gutter + spacing.sm);
   const points = summary.days.map(({ day, entryCount }) => ({
-    label: countDaysFromToday(day) === 0 ? 'Today' : formatShortDate(day),
+    label: countDaysFromToday(day) === 0 ? 'Today' : formatMonthDay(day),
     entryCount,
   }));
   const maxCount = Math.max(
@@ -51,7 +54,14 @@ function EntriesChart({ summary }: { summary: Dashboard['entries'] }) {
         labelMinGap={spacing.xxl}
         edgeLabelPolicy="shift"
         legend={false}
-        interaction="tap"
+        selectedIndex={selectedIndex}
+        interaction={{
+          mode: 'tap',
+          // Otherwise a tap just beside the first or the last point misses it.
+          deselectOnOutsidePress: false,
+          onSelect: ({ index }) =>
+            setSelectedIndex(index === selectedIndex ? NO_SELECTION : index),
+        }}
         tooltip
         crosshair
       />
@@ -66,17 +76,10 @@ interface EntriesCardProps {
 
 export function EntriesCard({ summary, period }: EntriesCardProps) {
   const change = getEntryChange(summary);
-  const comparison = change
-    ? `, against ${formatNumber(summary.previousEntryCount)} the period before`
-    : '';
   return (
     <ReportCard
       title="Entries per day"
-      caption={
-        summary.entryCount > 0 || change
-          ? formatEntryCount(summary.entryCount) + comparison
-          : undefined
-      }
+      caption={compareEntryCounts(summary)}
       accessory={change && <Badge label={change.label} tone={change.tone} />}
     >
       {summary.entryCount > 0 ? (

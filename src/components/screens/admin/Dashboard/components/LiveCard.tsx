@@ -44,7 +44,7 @@ function Counter({ label, value, onPress }: CounterProps) {
       >
         {value ?? '–'}
       </Text>
-      <Text variant="caption" color="onHeroMuted">
+      <Text aria-hidden variant="caption" color="onHeroMuted">
         {label}
       </Text>
     </Touchable>
@@ -141,7 +141,7 @@ export function LiveCard({ today, isLive }: LiveCardProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   counters: { flexDirection: 'row', gap: spacing.sm },
-  counter: { flexGrow: 1, flexShrink: 1 },
+  counter: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,20 +2,12 @@ import { type ReactElement, useState } from 'react';
 
 import { SearchSheet } from 'src/components/common';
 import { matchesSearch } from 'src/utils/search';
+import { createStaticList } from 'src/utils/staticList';
 
 export interface NamedMember {
   id: string;
   name: string;
 }
-
-const LOADED_LIST = {
-  isLoading: false,
-  errorMessage: null,
-  isOffline: false,
-  isLoadingMore: false,
-  loadMore: () => undefined,
-  refresh: () => Promise.resolve(),
-};
 
 interface MemberSheetProps<Member> {
   title: string;
@@ -36,7 +28,7 @@ export function MemberSheet<Member extends NamedMember>({
   return (
     <SearchSheet
       {...sheetProps}
-      list={{ ...LOADED_LIST, items }}
+      list={createStaticList(items)}
       renderItem={renderMember}
       searchPlaceholder="Search name"
       searchText={searchText}

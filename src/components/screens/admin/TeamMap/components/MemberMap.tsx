@@ -1,14 +1,17 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text } from 'src/components/common';
 import {
-  getGroupId,
   groupByPosition,
   type LocatedMember,
   type MemberGroup,
 } from 'src/components/screens/admin/TeamMap/memberLocations';
-import type { MapMarker, MapView as MapViewComponent } from 'src/platform';
+import type {
+  MapMarker,
+  MapPosition,
+  MapView as MapViewComponent,
+} from 'src/platform';
 import {
   createThemedStyles,
   radii,
@@ -19,6 +22,10 @@ import {
 import { formatDayTime } from 'src/utils/dates';
 
 import { MemberMarker } from './MemberMarker';
+
+function getPosition({ id, lastLocation }: LocatedMember): MapPosition {
+  return { id, lat: lastLocation.lat, lng: lastLocation.lng };
+}
 
 function describeGroup(group: MemberGroup): string {
   const [{ name, lastLocation }] = group;
@@ -49,19 +56,14 @@ export function MemberMap({
 }: MemberMapProps) {
   const styles = useStyles();
   const { colorScheme } = useTheme();
+  const [scale, setScale] = useState({ lat: 0, lng: 0 });
   const groups = useMemo(
-    () =>
-      new Map(
-        groupByPosition(members).map(group => [getGroupId(group), group]),
-      ),
-    [members],
+    () => groupByPosition(members, scale),
+    [members, scale],
   );
-  const markers = Array.from(
-    groups,
-    ([id, group]): MapMarker => ({
-      id,
-      lat: group[0].lastLocation.lat,
-      lng: group[0].lastLocation.lng,
+  const markers = groups.map(
+    (group): MapMarker => ({
+      ...getPosition(group[0]),
       accessibilityLabel: describeGroup(group),
       content: (
         <MemberMarker
@@ -73,16 +75,21 @@ export function MemberMap({
     }),
   );
 
+  function selectGroup(markerId: string) {
+    const group = groups.find(([member]) => member.id === markerId) ?? [];
+    onSelect(group.map(member => member.id));
+  }
+
   return (
     <View style={styles.map}>
       <MapView
+        positions={members.map(getPosition)}
         markers={markers}
         colorScheme={colorScheme}
         bottomInset={bottomInset}
         style={styles.map}
-        onMarkerPress={id =>
-          onSelect(groups.get(id)?.map(member => member.id) ?? [])
-        }
+        onMarkerPress={selectGroup}
+        onScaleChange={setScale}
         onTilesLoaded={onTilesLoaded}
       />
       {notice ? (

@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.text.onHero,
   },
-  current: { backgroundColor: colors.heroGradient[1] },
+  current: { backgroundColor: colors.heroGradient[0] },
   selected: { backgroundColor: colors.brand },
   old: {
     borderStyle: 'dashed',

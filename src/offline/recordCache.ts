@@ -81,6 +81,9 @@ export function removeRecord(
   resourceName: string,
   recordId: string,
 ): void {
-  queryClient.removeQueries({ queryKey: getRecordKey(resourceName, recordId) });
+  const queryKey = getRecordKey(resourceName, recordId);
+  // Removal would not notify an open screen; a reset makes it refetch.
+  queryClient.resetQueries({ queryKey, type: 'active' });
+  queryClient.removeQueries({ queryKey, type: 'inactive' });
   updateLists(queryClient, resourceName, recordId, () => []);
 }

@@ -3,8 +3,6 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from babel.dates import format_datetime
-
 from fieldtally.files.formats import get_extension
 from fieldtally.files.models import StoredFile
 
@@ -29,4 +27,5 @@ def describe_file(stored_file: StoredFile) -> str:
 
 
 def format_expiry(expires_at: datetime, time_zone: str) -> str:
-    return format_datetime(expires_at, "d MMMM y, HH:mm z", ZoneInfo(time_zone), locale="en_GB")
+    local_time = expires_at.astimezone(ZoneInfo(time_zone))
+    return f"{local_time.day} {local_time:%B %Y, %H:%M %Z}"

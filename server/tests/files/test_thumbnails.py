@@ -1,3 +1,5 @@
+import struct
+
 import pytest
 from PIL import ExifTags, Image
 
@@ -34,6 +36,17 @@ async def test_photo_is_scaled_down_and_turned_upright(salesperson_client):
     response = await upload_file(salesperson_client, "a.jpg", content)
 
     assert (await download_thumbnail(salesperson_client, response)).size == (480, 640)
+
+
+async def test_portrait_video_is_turned_upright(salesperson_client):
+    identity = struct.pack(">9i", 1 << 16, 0, 0, 0, 1 << 16, 0, 0, 0, 1 << 30)
+    quarter_turn = struct.pack(">9i", 0, 1 << 16, 0, -1 << 16, 0, 0, 0, 0, 1 << 30)
+    # The last display matrix in the file is that of the video track.
+    content = quarter_turn.join(read_sample("a.mov").rsplit(identity, 1))
+
+    response = await upload_file(salesperson_client, "a.mov", content)
+
+    assert (await download_thumbnail(salesperson_client, response)).size == (64, 96)
 
 
 async def test_transparency_becomes_white(salesperson_client):

@@ -19,6 +19,12 @@ async def test_page_carries_the_name_of_the_organization(anonymous_client, share
     assert "Clearwater Systems" in (await anonymous_client.get(share["url"])).text
 
 
+async def test_font_of_the_page_is_served(anonymous_client):
+    response = await anonymous_client.get("/fonts/Poppins-Regular.ttf")
+
+    assert response.headers["content-type"] == "font/ttf"
+
+
 async def test_markup_stays_text_on_the_page(anonymous_client, salesperson_client, locker_file):
     share = await create_share(salesperson_client, locker_file, message="<b>Hello")
 

@@ -4,9 +4,9 @@
 {% block heading %}{{ sender.name }} shared a file with you{% endblock %}
 
 {% block style %}
-.preview { display: flex; align-items: center; justify-content: center; height: 220px; padding: 16px; border-radius: 14px; background: var(--brand-tint); }
+.preview { display: flex; align-items: center; justify-content: center; height: clamp(140px, 24vh, 240px); padding: 16px; border-radius: 14px; background: var(--brand-tint); }
 .preview img, .preview span { max-width: 100%; max-height: 100%; border-radius: 8px; box-shadow: 0 2px 10px rgb(17 24 39 / 16%); }
-.preview span { padding: 56px 24px; background: var(--card); color: var(--brand-text); font-size: 1.25rem; font-weight: 600; }
+.preview span { padding: 36px 20px; background: var(--card); color: var(--brand-text); font-size: 1.25rem; font-weight: 600; }
 {% endblock %}
 
 {# The URLs are relative, so they work when PUBLIC_URL has a path. #}

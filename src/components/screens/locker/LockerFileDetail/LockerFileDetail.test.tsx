@@ -27,6 +27,16 @@ describe('managing', () => {
     expect(await screen.findByText('No files yet')).toBeOnTheScreen();
   });
 
+  it('says so when someone else deletes the open file', async () => {
+    const { api } = await renderLockerFile({ user: owner, file });
+    await screen.findByText('Uploaded by');
+
+    api.records.lockerFiles.delete(file.id);
+    api.sockets.emitEvent('locker.deleted', file.id);
+
+    expect(await screen.findByText('File not found')).toBeOnTheScreen();
+  });
+
   it('shows an edited title', async () => {
     await renderLockerFile();
     await pressButton('More actions');

@@ -1,4 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+
 import {
+  TextLink,
   Button,
   DiscardGuard,
   FormScreen,
@@ -8,6 +11,7 @@ import { DetailsFields } from 'src/components/screens/locker/components/DetailsF
 import { FileSummary } from 'src/components/screens/locker/components/FileSummary';
 import { TransferProgress } from 'src/components/screens/shared/TransferProgress';
 import type { ScreenProps } from 'src/routes/types';
+import { sizes, spacing } from 'src/theme';
 
 import { useUploadForm } from './useUploadForm';
 
@@ -27,15 +31,16 @@ export function LockerUploadScreen({ route }: ScreenProps<'LockerUpload'>) {
             onPress={upload.submit}
           />
         ) : (
-          // Cancel is not where Upload was, so a double tap cannot hit it.
-          <>
-            <Button
-              variant="secondary"
-              label="Cancel upload"
+          <View style={styles.transfer}>
+            <View style={styles.progress}>
+              <TransferProgress label="Uploading" fraction={uploadFraction} />
+            </View>
+            <TextLink
+              label="Cancel"
+              accessibilityLabel="Cancel upload"
               onPress={upload.cancelUpload}
             />
-            <TransferProgress label="Uploading" fraction={uploadFraction} />
-          </>
+          </View>
         )
       }
     >
@@ -45,3 +50,13 @@ export function LockerUploadScreen({ route }: ScreenProps<'LockerUpload'>) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  transfer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xl,
+    minHeight: sizes.control,
+  },
+  progress: { flex: 1 },
+});

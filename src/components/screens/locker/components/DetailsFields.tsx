@@ -26,7 +26,7 @@ export function DetailsFields({ form, isReadOnly }: DetailsFieldsProps) {
         control={form.control}
         name="tags"
         label={DETAILS_LABELS.tags}
-        hint="Separate tags with commas. Your team can search by them."
+        hint="Separate tags with commas."
         placeholder="Optional"
         autoCapitalize="none"
         readOnly={isReadOnly}

@@ -19,51 +19,50 @@ import {
   useTheme,
 } from 'src/theme';
 
-const PAGE_ASPECT_RATIO = 1 / Math.SQRT2;
-const LINE_WIDTHS = ['100%', '85%', '100%', '60%', '90%', '75%'] as const;
+import { PageDrawing, PageThumbnail } from './CoverPage';
 
 interface FileCoverProps {
   file: LockerFile;
+  /** For a list row: without the type badge and the drawn page. */
+  isCompact?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** A photo or video frame fills the cover; any other file is shown as a page. */
-export function FileCover({ file, style }: FileCoverProps) {
+export function FileCover({ file, isCompact = false, style }: FileCoverProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const uri = useThumbnailUri(file);
   const { icon, tone } = getFileAppearance(file.name);
   const isMedia = file.kind === 'image' || file.kind === 'video';
-  const thumbnail = uri ? (
-    <Image
-      testID="thumbnail"
-      source={{ uri }}
-      resizeMode="cover"
-      style={StyleSheet.absoluteFill}
-    />
-  ) : null;
+
+  function renderContent() {
+    if (uri) {
+      return isMedia ? (
+        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+      ) : (
+        <PageThumbnail uri={uri} />
+      );
+    }
+    return isMedia || isCompact ? (
+      <Icon name={icon} color={tone} size={isCompact ? 'lg' : 'xl'} />
+    ) : (
+      <PageDrawing tone={tone} />
+    );
+  }
 
   return (
     <View
       aria-hidden
+      testID={uri && 'thumbnail'}
       style={[styles.cover, { backgroundColor: colors.tint[tone] }, style]}
     >
-      {isMedia ? (
-        thumbnail ?? <Icon name={icon} color={tone} size="xl" />
-      ) : (
-        <View style={styles.page}>
-          <View
-            style={[styles.heading, { backgroundColor: colors.text[tone] }]}
-          />
-          {LINE_WIDTHS.map((width, index) => (
-            <View key={index} style={[styles.line, { width }]} />
-          ))}
-          {thumbnail}
+      {renderContent()}
+      {!isCompact && (
+        <View style={styles.badge}>
+          <Icon name={icon} color={tone} size="sm" />
         </View>
       )}
-      <View style={styles.badge}>
-        <Icon name={icon} color={tone} size="sm" />
-      </View>
     </View>
   );
 }
@@ -74,24 +73,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.thumbnail,
-  },
-  page: {
-    position: 'absolute',
-    top: spacing.lg,
-    width: '62%',
-    aspectRatio: PAGE_ASPECT_RATIO,
-    gap: spacing.sm,
-    padding: spacing.md,
-    overflow: 'hidden',
-    borderRadius: spacing.sm,
-    backgroundColor: colors.sheet,
-    boxShadow: shadows.card,
-  },
-  heading: { width: '60%', height: spacing.sm, borderRadius: radii.full },
-  line: {
-    height: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.divider,
   },
   badge: {
     position: 'absolute',

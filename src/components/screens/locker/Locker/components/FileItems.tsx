@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, ListRow, Text, Touchable } from 'src/components/common';
+import { ListRow, Text, Touchable } from 'src/components/common';
 import { FileCover } from 'src/components/screens/locker/components/FileCover';
-import { getFileAppearance } from 'src/components/screens/shared/FileIcon';
-import { useThumbnailUri } from 'src/hooks/files';
 import type { LockerFile } from 'src/networking/locker';
-import { radii, sizes, spacing, useTheme } from 'src/theme';
+import { sizes, spacing } from 'src/theme';
 import { formatDay } from 'src/utils/dates';
 import { formatFileSize, splitFileName } from 'src/utils/files';
 import { joinParts } from 'src/utils/text';
@@ -47,30 +45,12 @@ export function FileCard({ file }: { file: LockerFile }) {
   );
 }
 
-function RowThumbnail({ file }: { file: LockerFile }) {
-  const { colors } = useTheme();
-  const uri = useThumbnailUri(file);
-  const { icon, tone } = getFileAppearance(file.name);
-  return (
-    <View
-      aria-hidden
-      style={[styles.thumbnail, { backgroundColor: colors.tint[tone] }]}
-    >
-      {uri ? (
-        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Icon name={icon} color={tone} />
-      )}
-    </View>
-  );
-}
-
 export function FileRow({ file }: { file: LockerFile }) {
   return (
     <ListRow
       title={file.title}
       subtitle={joinParts(getTypeLabel(file), getCaption(file))}
-      leading={<RowThumbnail file={file} />}
+      leading={<FileCover file={file} isCompact style={styles.thumbnail} />}
       trailing={formatDay(file.createdAt)}
       onPress={useOpenDetail(file)}
     />
@@ -81,12 +61,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.sm },
   cover: { aspectRatio: COVER_ASPECT_RATIO },
   texts: { padding: spacing.xs, paddingTop: spacing.sm },
-  thumbnail: {
-    width: sizes.control,
-    height: sizes.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.thumbnail,
-  },
+  thumbnail: { width: sizes.control, height: sizes.control },
 });

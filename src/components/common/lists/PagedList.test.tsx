@@ -111,3 +111,14 @@ it('empties the search field when filters are cleared', async () => {
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
 });
+
+it('mounts only a window of 5,000 rows', async () => {
+  const items = Array.from({ length: 5_000 }, (_, index) => ({
+    id: `Row ${index}`,
+    day: 'Today',
+  }));
+
+  await renderComponent(<TestList state={{ items }} />);
+
+  expect(screen.getAllByText(/^Row /).length).toBeLessThan(100);
+});

@@ -5,12 +5,14 @@ from datetime import datetime
 from typing import Any
 
 from sqlalchemy import (
+    Boolean,
     ColumnElement,
     Row,
     ScalarSelect,
     Select,
     SQLColumnExpression,
     cast,
+    func,
     literal,
     select,
     true,
@@ -29,6 +31,7 @@ from fieldtally.sync.service import select_visible
 from fieldtally.users.models import User
 
 WINDOW_ROW_COUNT = 1000
+MIN_INDEXED_PREFIX_LENGTH = 3
 # A draft may hold a half-typed address.
 COMPLETE_EMAIL_PATTERN = r"^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$"
 EMPTY_TEXT = literal("")
@@ -73,10 +76,28 @@ def select_window(source: Names) -> Names:
     return select(newest_first.limit(WINDOW_ROW_COUNT).subquery())
 
 
-def build_prefix_condition(name_words: ColumnElement[str], search_text: str) -> ColumnElement[bool]:
-    words = build_name_key(search_text).replace("\\", "\\\\").replace("'", "''").split()
-    prefixes = " & ".join(f"'{word}':*" for word in words)
-    return name_words.bool_op("@@")(cast(prefixes, TSQUERY)) if words else true()
+def build_prefix_query(words: list[str]) -> ColumnElement[str]:
+    escaped_words = (word.replace("\\", "\\\\").replace("'", "''") for word in words)
+    return cast(" & ".join(f"'{word}':*" for word in escaped_words), TSQUERY)
+
+
+def build_prefix_condition(
+    name_words: ColumnElement[str], user: User, search_text: str
+) -> ColumnElement[bool]:
+    """Match rows in which every word of `search_text` starts one of `name_words`.
+
+    An index scan reads the matches of each prefix across the whole team, and the planner
+    underestimates that cost. So only a manager's longer prefixes use the indexable `@@`;
+    `ts_match_vq` is the same test as a plain filter.
+    """
+    words = build_name_key(search_text).split()
+    if not words:
+        return true()
+    condition = func.ts_match_vq(name_words, build_prefix_query(words), type_=Boolean)
+    if not user.is_manager:
+        return condition
+    indexed_words = [word for word in words if len(word) >= MIN_INDEXED_PREFIX_LENGTH] or words
+    return condition & name_words.bool_op("@@")(build_prefix_query(indexed_words))
 
 
 def select_email(user: User, customer_key: ColumnElement[str]) -> ScalarSelect[str]:
@@ -104,7 +125,7 @@ def select_suggestions(user: User, sources: list[Names], query: SuggestionQuery)
             names.c.company, names.c.contact_name, names.c.last_activity_at, names.c.customer_key
         )
         .where(
-            build_prefix_condition(names.c.name_words, query.search_text),
+            build_prefix_condition(names.c.name_words, user, query.search_text),
             names.c.customer_key != "",
         )
         .ext(distinct_on(*keys))
@@ -118,7 +139,7 @@ def select_suggestions(user: User, sources: list[Names], query: SuggestionQuery)
 async def list_suggestions(
     session: AsyncSession, *, user: User, query: SuggestionQuery
 ) -> Sequence[Row[*tuple[Any, ...]]]:
-    """A bounded window fills the list for a common prefix, and the index resolves a rare one."""
+    """A bounded window fills the list for a common prefix, and all rows are searched otherwise."""
     sources = list_sources(user, query.kind)
     windows = [select_window(source) for source in sources]
     rows = (await session.execute(select_suggestions(user, windows, query))).all()

@@ -1,3 +1,4 @@
+import { matchesOwner } from 'dev/testing/api/lists';
 import { defineRoute } from 'dev/testing/api/route';
 import type { SuggestionKind } from 'src/networking/customers';
 import {
@@ -6,15 +7,15 @@ import {
   searchSuggestions,
 } from 'src/offline/customerSuggestions';
 
-import { listEntries } from './entries';
-import { listQuotations } from './quotations';
-
 export const customerRoutes = [
   defineRoute('GET /customers', ({ state, user, query }) => {
+    const { entries, quotations, feedback } = state.records;
+    const isVisible = ({ ownerId }: { ownerId: string }) =>
+      matchesOwner(ownerId, user, {});
     const suggestions = describeRecords({
-      entries: listEntries(state, user, {}),
-      quotations: listQuotations(state, user, {}),
-      feedback: [],
+      entries: entries.list().filter(isVisible),
+      quotations: quotations.list().filter(isVisible),
+      feedback: feedback.list().filter(isVisible),
     });
     return {
       items: searchSuggestions(

@@ -13,6 +13,7 @@ import {
   SectionHeader,
   Text,
 } from 'src/components/common';
+import { CustomerLink } from 'src/components/screens/customers/CustomerLink';
 import { ENTRY_TYPES } from 'src/components/screens/entries/entryTypes';
 import { SyncBanner } from 'src/components/screens/shared/SyncStatus';
 import { useEntry, useEntryActions, useEntryWrite } from 'src/hooks/entries';
@@ -67,10 +68,17 @@ function EntryDetail({ entry }: { entry: Entry }) {
           discardEntryWrite(entry.id);
         }}
       />
-      <HeroCard overline={entry.company}>
-        <Text variant="title" color="onHero">
-          {entry.contactName}
-        </Text>
+      <HeroCard>
+        {entry.company ? (
+          <>
+            <CustomerLink variant="label" name={entry.company} />
+            <Text variant="title" color="onHero">
+              {entry.contactName}
+            </Text>
+          </>
+        ) : (
+          <CustomerLink variant="title" name={entry.contactName} />
+        )}
         <HeroChipRow>
           <HeroChip icon={icon} label={label} />
           <HeroChip label={formatDayTime(entry.occurredAt)} />

@@ -16,6 +16,7 @@ import type { ScreenProps } from 'src/routes/types';
 
 import { FollowUpField } from './components/FollowUpField';
 import { LocationNote } from './components/LocationNote';
+import { NameFields } from './components/NameFields';
 import { ENTRY_LABELS, MAX_NOTES_LENGTH } from './schema';
 import { type EntryFormParameters, useEntryForm } from './useEntryForm';
 
@@ -27,7 +28,7 @@ interface EntryFormProps {
 function EntryForm({ entry, parameters }: EntryFormProps) {
   const { form, hasRestoredDraft, discardDraft, submit, errorMessage } =
     useEntryForm(entry, parameters);
-  const { control, setFocus } = form;
+  const { control } = form;
   const title = entry ? 'Edit entry' : 'New entry';
 
   return (
@@ -51,24 +52,7 @@ function EntryForm({ entry, parameters }: EntryFormProps) {
           mode="datetime"
         />
       </FieldRow>
-      <TextField
-        control={control}
-        name="contactName"
-        label={ENTRY_LABELS.contactName}
-        variant="name"
-        autoComplete="off"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('company')}
-      />
-      <TextField
-        control={control}
-        name="company"
-        label={ENTRY_LABELS.company}
-        variant="name"
-        autoComplete="off"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('notes')}
-      />
+      <NameFields form={form} />
       <TextField
         control={control}
         name="notes"

@@ -13,6 +13,7 @@ import {
   SectionHeader,
   Text,
 } from 'src/components/common';
+import { CustomerLink } from 'src/components/screens/customers/CustomerLink';
 import {
   FEEDBACK_KINDS,
   FEEDBACK_PRIORITIES,
@@ -63,9 +64,7 @@ function FeedbackDetail({ feedback }: { feedback: Feedback }) {
       />
       {canReview && <NoticeWarning feedback={feedback} />}
       <HeroCard overline={FEEDBACK_KINDS[feedback.kind].label}>
-        <Text variant="title" color="onHero">
-          {feedback.customerName}
-        </Text>
+        <CustomerLink variant="title" name={feedback.customerName} />
         <HeroChipRow>
           {!write && <HeroChip icon={status.icon} label={status.label} />}
           <HeroChip icon={priority.icon} label={`${priority.label} priority`} />

@@ -9,6 +9,10 @@ import {
   TextField,
 } from 'src/components/common';
 import {
+  CustomerField,
+  FILL_OPTIONS,
+} from 'src/components/screens/customers/CustomerField';
+import {
   FEEDBACK_LABELS,
   MAX_DESCRIPTION_LENGTH,
 } from 'src/components/screens/feedback/FeedbackForm/schema';
@@ -18,6 +22,7 @@ import {
   PRIORITY_OPTIONS,
 } from 'src/components/screens/feedback/feedbackOptions';
 import type { Feedback } from 'src/networking/feedback';
+import { getCustomerName } from 'src/utils/customerNames';
 
 import { AttachmentField } from './AttachmentField';
 import { ProductField } from './ProductField';
@@ -58,14 +63,20 @@ export function FeedbackEditor({
         label={FEEDBACK_LABELS.kind}
         options={KIND_OPTIONS}
       />
-      <TextField
-        control={control}
+      <CustomerField
+        form={form}
         name="customerName"
         label={FEEDBACK_LABELS.customerName}
-        variant="name"
+        kind="customer"
         placeholder="Company or contact"
-        autoComplete="off"
         returnKeyType="done"
+        onSelect={suggestion =>
+          form.setValue(
+            'customerName',
+            getCustomerName(suggestion),
+            FILL_OPTIONS,
+          )
+        }
       />
       <ProductField form={form} />
       <SelectField

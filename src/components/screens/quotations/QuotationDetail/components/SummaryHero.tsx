@@ -1,4 +1,5 @@
 import { HeroCard, HeroChip, HeroChipRow, Text } from 'src/components/common';
+import { CustomerLink } from 'src/components/screens/customers/CustomerLink';
 import {
   getCustomerLabel,
   getOutcomeAppearance,
@@ -12,11 +13,14 @@ import { formatMoney } from 'src/utils/money';
 const MAX_DISPLAY_LENGTH = 11;
 
 export function SummaryHero({ quotation }: { quotation: Quotation }) {
-  const { total, currency, validUntil } = quotation;
+  const { customerName, total, currency, validUntil } = quotation;
   const outcome = getOutcomeAppearance(quotation);
   const amount = formatMoney(total, currency);
   return (
-    <HeroCard overline={getCustomerLabel(quotation)}>
+    <HeroCard overline={customerName ? undefined : getCustomerLabel(quotation)}>
+      {customerName ? (
+        <CustomerLink variant="label" name={customerName} />
+      ) : null}
       <Text
         variant={amount.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
         color="onHero"

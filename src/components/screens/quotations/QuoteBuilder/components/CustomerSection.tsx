@@ -3,9 +3,15 @@ import { useFormState, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { Avatar, ListRow, RowGroup, TextField } from 'src/components/common';
 import {
+  CustomerField,
+  FILL_OPTIONS,
+} from 'src/components/screens/customers/CustomerField';
+import {
   QUOTE_LABELS,
   type QuoteValues,
 } from 'src/components/screens/quotations/QuoteBuilder/schema';
+import type { CustomerSuggestion } from 'src/networking/customers';
+import { getCustomerName } from 'src/utils/customerNames';
 
 import { FormSection } from './FormSection';
 
@@ -13,17 +19,33 @@ const FIELD_NAMES = ['customerName', 'customerEmail'] as const;
 
 /** A complete customer shows as a card, which opens the fields when tapped. */
 export function CustomerSection({
-  form: { control, setFocus },
+  form,
 }: {
   form: UseFormReturn<QuoteValues>;
 }) {
+  const { control, setFocus, setValue } = form;
   const [name, email] = useWatch({ control, name: FIELD_NAMES });
   const { errors } = useFormState({ control, name: FIELD_NAMES });
   const [isEditing, setIsEditing] = useState(false);
+  const [filledEmail, setFilledEmail] = useState(email);
   const needsInput =
     !name || !email || FIELD_NAMES.some(fieldName => errors[fieldName]);
   if (needsInput && !isEditing) {
     setIsEditing(true);
+  }
+
+  function fillCustomer(suggestion: CustomerSuggestion) {
+    setValue('customerName', getCustomerName(suggestion), FILL_OPTIONS);
+    // An address that the user did not type belongs to the previous customer.
+    if (suggestion.email || email === filledEmail) {
+      setValue('customerEmail', suggestion.email ?? '', FILL_OPTIONS);
+      setFilledEmail(suggestion.email ?? '');
+    }
+    if (suggestion.email) {
+      setIsEditing(false);
+    } else {
+      setFocus('customerEmail');
+    }
   }
 
   if (!isEditing) {
@@ -44,15 +66,16 @@ export function CustomerSection({
   }
   return (
     <>
-      <TextField
-        control={control}
+      <CustomerField
+        form={form}
         name="customerName"
         label={QUOTE_LABELS.customerName}
-        variant="name"
+        kind="customer"
         placeholder="Company or person"
-        autoComplete="off"
         returnKeyType="next"
         onSubmitEditing={() => setFocus('customerEmail')}
+        showsEmail
+        onSelect={fillCustomer}
       />
       <TextField
         control={control}

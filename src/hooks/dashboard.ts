@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   type Dashboard,
@@ -13,11 +14,19 @@ import { useNow } from './useNow';
 
 /** While a new `period` loads, the previous one's figures are a placeholder. */
 export function useDashboard(period: PeriodName): UseQueryResult<Dashboard> {
-  const { client } = useSession();
+  const { client, queryClient } = useSession();
   const isOnline = useIsOnline();
   const timeZone = getTimeZone();
   // The day is in the key, so yesterday's figures never show as today's.
   const today = formatIsoDay(useNow());
+
+  useEffect(() => {
+    queryClient.removeQueries({
+      queryKey: ['dashboard'],
+      predicate: query => query.queryKey[1] !== today,
+    });
+  }, [queryClient, today]);
+
   return useQuery({
     queryKey: ['dashboard', today, timeZone, period],
     queryFn: () => fetchDashboard(client, { timeZone, period }),

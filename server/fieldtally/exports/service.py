@@ -10,7 +10,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldtally.core.errors import ApiError, ErrorCode
 from fieldtally.core.pagination import Keyset
-from fieldtally.core.search import build_search_condition
 from fieldtally.core.settings import Settings
 from fieldtally.core.time import get_local_date
 from fieldtally.entries import service as entry_service
@@ -72,7 +71,7 @@ async def fetch_rows(
             *(expression.label(f"column_{index}") for index, expression in enumerate(expressions))
         )
         .join_from(source.model, User, User.id == source.model.owner_id)
-        .where(build_search_condition(source.model.search_text, search_text))
+        .where(source.model.build_match_condition(search_text))
         .limit(MAX_ROW_COUNT + 1)
         .subquery()
     )

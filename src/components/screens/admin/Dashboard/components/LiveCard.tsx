@@ -36,12 +36,7 @@ function Counter({ label, value, onPress }: CounterProps) {
       onPress={onPress}
       style={styles.counter}
     >
-      <Text
-        variant="title"
-        color="onHero"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text variant="title" color="onHero">
         {value ?? '–'}
       </Text>
       <Text aria-hidden variant="caption" color="onHeroMuted">
@@ -140,8 +135,8 @@ export function LiveCard({ today, isLive }: LiveCardProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  counters: { flexDirection: 'row', gap: spacing.sm },
-  counter: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
+  counters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  counter: { flexGrow: 1, minWidth: '22%' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

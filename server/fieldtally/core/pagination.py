@@ -14,7 +14,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from fieldtally.core.errors import FieldErrorCode, InvalidFieldsError
 from fieldtally.core.schemas import Instant, RawText, Schema, SearchText
-from fieldtally.core.search import build_search_condition
+from fieldtally.core.search import Searchable, build_search_condition
 
 SEARCH_WINDOW_ROW_COUNT = 2000
 
@@ -82,7 +82,7 @@ async def fetch_page(
     statement: Select[ItemT],
     *,
     keyset: Keyset,
-    search_column: InstrumentedAttribute[str],
+    model: type[Searchable],
     query: PageQuery,
 ) -> RecordPage[ItemT]:
     """Apply the search, cursor and limit of `query` to the filtered, unordered `statement`."""
@@ -93,7 +93,7 @@ async def fetch_page(
     row_count = query.limit + 1
     if query.search_text:
         records = await fetch_matches(
-            session, statement, keyset, search_column, query.search_text, row_count
+            session, statement, keyset, model, query.search_text, row_count
         )
     else:
         records = (await session.scalars(keyset.apply_order(statement).limit(row_count))).all()
@@ -107,7 +107,7 @@ async def fetch_matches(
     session: AsyncSession,
     statement: Select[ItemT],
     keyset: Keyset,
-    search_column: InstrumentedAttribute[str],
+    model: type[Searchable],
     search_text: str,
     row_count: int,
 ) -> Sequence[ItemT]:
@@ -115,7 +115,7 @@ async def fetch_matches(
 
     A plain `ORDER BY ... LIMIT` walks the whole sort index when the matches are all far from
     its start. So a bounded window is scanned first, which fills the page for a common term,
-    and any other term is resolved by the trigram index before sorting.
+    and any other term is resolved by the search indexes before sorting.
     """
     keys = statement.with_only_columns(keyset.column.label("position"), keyset.id_column)
 
@@ -130,7 +130,7 @@ async def fetch_matches(
         return (await session.scalars(page)).all()
 
     window = (
-        keys.add_columns(search_column.label("text"))
+        keys.add_columns(model.search_text.label("text"))
         .order_by(*keyset.build_ordering(keyset.column, keyset.id_column))
         .limit(SEARCH_WINDOW_ROW_COUNT)
         .subquery()
@@ -143,9 +143,5 @@ async def fetch_matches(
     if len(records) == row_count:
         return records
 
-    matches = (
-        keys.where(build_search_condition(search_column, search_text))
-        .cte()
-        .prefix_with("MATERIALIZED")
-    )
+    matches = keys.where(model.build_match_condition(search_text)).cte().prefix_with("MATERIALIZED")
     return await fetch_records(select(matches.c.position, matches.c.id))

@@ -4,7 +4,7 @@ from enum import StrEnum
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from fieldtally.core.search import Searchable, create_search_index
+from fieldtally.core.search import GramSearchable, create_gram_index, create_search_index
 from fieldtally.customers.models import build_name_key, create_customer_indexes, create_words_column
 from fieldtally.sync.models import SyncedRecord
 
@@ -18,7 +18,7 @@ class EntryType(StrEnum):
     OTHER = "other"
 
 
-class Entry(Searchable, SyncedRecord):
+class Entry(GramSearchable, SyncedRecord):
     __tablename__ = "entries"
     __table_args__ = (
         Index(None, "occurred_at", "id", postgresql_include=["owner_id"]),
@@ -37,6 +37,7 @@ class Entry(Searchable, SyncedRecord):
             postgresql_where=HAS_OPEN_FOLLOW_UP,
         ),
         create_search_index(__tablename__),
+        create_gram_index(__tablename__),
         *create_customer_indexes("occurred_at"),
     )
 

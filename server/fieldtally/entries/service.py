@@ -37,7 +37,7 @@ async def list_entries(
         session,
         select_entries(user, query),
         keyset=NEWEST_FIRST,
-        search_column=Entry.search_text,
+        model=Entry,
         query=query,
     )
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, ScalarSelect, Select, exists, func, select
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
-from fieldtally.core.search import Searchable, create_search_index
+from fieldtally.core.search import GramSearchable, create_gram_index, create_search_index
 from fieldtally.customers.models import build_name_key, create_customer_indexes
 from fieldtally.files.models import StoredFile
 from fieldtally.mail.models import MailStatus, OutboxMessage
@@ -60,7 +60,7 @@ def select_unnotified_stakeholders(
     )
 
 
-class Feedback(Searchable, SyncedRecord):
+class Feedback(GramSearchable, SyncedRecord):
     __tablename__ = "feedback"
     __table_args__ = (
         Index(None, "created_at", "id"),
@@ -68,6 +68,7 @@ class Feedback(Searchable, SyncedRecord):
         Index(None, "status", "created_at", "id"),
         Index(None, "product_id", "created_at", "id"),
         create_search_index(__tablename__),
+        create_gram_index(__tablename__),
         *create_customer_indexes("created_at"),
     )
 

@@ -26,7 +26,7 @@ async def list_feedback(
         session,
         select_filtered(Feedback, user, query, Feedback.created_at).filter_by(**column_filters),
         keyset=NEWEST_FIRST,
-        search_column=Feedback.search_text,
+        model=Feedback,
         query=query,
     )
 

@@ -27,9 +27,7 @@ async def list_locker_files(
         statement = statement.where(LockerFile.kind == query.kind)
     if query.owner_id is not None:
         statement = statement.where(LockerFile.owner_id == query.owner_id)
-    return await fetch_page(
-        session, statement, keyset=NEWEST_FIRST, search_column=LockerFile.search_text, query=query
-    )
+    return await fetch_page(session, statement, keyset=NEWEST_FIRST, model=LockerFile, query=query)
 
 
 async def get_locker_file(

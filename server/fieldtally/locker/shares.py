@@ -33,9 +33,7 @@ async def list_shares(
     session: AsyncSession, *, user: User, query: ShareQuery
 ) -> RecordPage[ShareLog]:
     statement = select_visible_shares(user).where(ShareLog.file_id == query.file_id)
-    return await fetch_page(
-        session, statement, keyset=NEWEST_FIRST, search_column=ShareLog.search_text, query=query
-    )
+    return await fetch_page(session, statement, keyset=NEWEST_FIRST, model=ShareLog, query=query)
 
 
 async def get_share(session: AsyncSession, *, user: User, share_id: UUID) -> ShareLog:

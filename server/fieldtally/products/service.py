@@ -45,9 +45,7 @@ async def list_products(session: AsyncSession, *, query: ProductQuery) -> Record
     statement = select_products().options(undefer(Product.search_text))
     if query.active is not None:
         statement = statement.where(Product.active == query.active)
-    return await fetch_page(
-        session, statement, keyset=BY_NAME, search_column=Product.search_text, query=query
-    )
+    return await fetch_page(session, statement, keyset=BY_NAME, model=Product, query=query)
 
 
 async def list_catalog_changes(session: AsyncSession, *, after_version: int) -> CatalogChanges:

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from fieldtally.core.decimals import PERCENTAGE_COLUMN
 from fieldtally.core.models import Base
-from fieldtally.core.search import Searchable, create_search_index
+from fieldtally.core.search import GramSearchable, create_gram_index, create_search_index
 from fieldtally.core.time import get_current_time
 from fieldtally.customers.models import build_name_key, create_customer_indexes
 from fieldtally.files.models import StoredFile
@@ -37,7 +37,7 @@ class QuotationOutcome(StrEnum):
 UNDECIDED_OUTCOMES = (QuotationOutcome.AWAITING, QuotationOutcome.OPENED)
 
 
-class Quotation(Searchable, SyncedRecord):
+class Quotation(GramSearchable, SyncedRecord):
     """Read `status` and `outcome`, which apply the current time to their `stored_` columns."""
 
     __tablename__ = "quotations"
@@ -47,7 +47,9 @@ class Quotation(Searchable, SyncedRecord):
         Index(None, "status", "dated_at", "id"),
         Index(None, "outcome", "dated_at", "id"),
         Index(None, "expires_at", postgresql_where=text("outcome IN ('awaiting', 'opened')")),
+        Index(None, "lease_expires_at", postgresql_where=text("lease_expires_at IS NOT NULL")),
         create_search_index(__tablename__),
+        create_gram_index(__tablename__),
         *create_customer_indexes("dated_at"),
     )
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012

@@ -74,7 +74,7 @@ async def list_quotations(
         session,
         select_quotations(user, query),
         keyset=NEWEST_FIRST,
-        search_column=Quotation.search_text,
+        model=Quotation,
         query=query,
     )
 

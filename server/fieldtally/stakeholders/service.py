@@ -22,7 +22,7 @@ async def list_stakeholders(session: AsyncSession, *, query: PageQuery) -> Recor
         session,
         select(Stakeholder).options(undefer(Stakeholder.search_text)),
         keyset=BY_NAME,
-        search_column=Stakeholder.search_text,
+        model=Stakeholder,
         query=query,
     )
 

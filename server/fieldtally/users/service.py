@@ -33,9 +33,7 @@ def select_users() -> Select[User]:
 
 
 async def list_users(session: AsyncSession, *, query: PageQuery) -> RecordPage[User]:
-    return await fetch_page(
-        session, select_users(), keyset=BY_NAME, search_column=User.search_text, query=query
-    )
+    return await fetch_page(session, select_users(), keyset=BY_NAME, model=User, query=query)
 
 
 async def get_user(session: AsyncSession, *, user_id: UUID, for_update: bool = False) -> User:

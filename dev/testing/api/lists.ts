@@ -20,7 +20,7 @@ export function getPage<Item>(
 export function matchesOwner(
   ownerId: string,
   user: Schemas['User'],
-  query: Query,
+  query: { ownerId?: string | null },
 ): boolean {
   const isVisible = user.role === 'manager' || ownerId === user.id;
   return isVisible && (!query.ownerId || ownerId === query.ownerId);

@@ -16,6 +16,7 @@ from fieldtally.core.settings import Settings
 from fieldtally.files.links import remove_expired_links
 from fieldtally.files.service import delete_unattached_files
 from fieldtally.mail.delivery import deliver_messages
+from fieldtally.quotations.delivery import release_expired_leases
 from fieldtally.quotations.outcomes import expire_quotations
 
 Job = Callable[[Resources], Awaitable[None]]
@@ -26,6 +27,7 @@ JOB_INTERVALS: dict[Job, timedelta] = {
     delete_unattached_files: timedelta(hours=1),
     remove_expired_links: timedelta(hours=1),
     expire_quotations: timedelta(seconds=5),
+    release_expired_leases: timedelta(seconds=5),
 }
 
 

@@ -11,7 +11,8 @@ from fieldtally.main import create_app
 from fieldtally.users.models import Role
 from tests.auth.factories import build_headers, issue_access_token
 from tests.support.database import create_database, delete_all_rows, list_tables
-from tests.support.servers import serve_app
+from tests.support.network import find_free_port
+from tests.support.servers import run_redis_process, serve_app
 from tests.support.smtp import Inbox, run_smtp_server
 from tests.support.sockets import open_authenticated_socket
 from tests.users.factories import PASSWORD_HASH_ROUNDS, create_user
@@ -77,6 +78,14 @@ async def resources(app, settings, tables, shared_inbox):
 @pytest.fixture
 def inbox(resources, shared_inbox):
     return shared_inbox
+
+
+@pytest.fixture
+async def redis_environment():
+    """The REDIS_URL of a Redis process that only this test uses."""
+    port = find_free_port()
+    async with run_redis_process(port):
+        yield {"REDIS_URL": f"redis://127.0.0.1:{port}/0"}
 
 
 @pytest.fixture

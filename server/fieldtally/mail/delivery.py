@@ -7,6 +7,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select, update
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldtally.core.resources import Resources
@@ -23,6 +24,7 @@ SMTP_TIMEOUT_SECONDS = 60
 LEASE_DURATION = timedelta(seconds=2 * SMTP_TIMEOUT_SECONDS)
 INITIAL_BACKOFF_SECONDS = 5
 MAX_BACKOFF_SECONDS = 600
+RECORD_RETRY_DELAY_SECONDS = 1
 
 
 async def deliver_messages(resources: Resources, message_ids: Sequence[UUID] | None = None) -> None:
@@ -66,8 +68,17 @@ async def claim_messages(
 
 async def deliver_message(resources: Resources, message: OutboxMessage) -> None:
     status = await attempt_delivery(resources.settings, message)
-    async with resources.session_factory.begin() as session:
-        await record_attempt(session, message, status)
+    # An unrecorded delivery is repeated when its lease ends, so recording is retried until then.
+    while True:
+        try:
+            async with resources.session_factory.begin() as session:
+                await record_attempt(session, message, status)
+            return
+        except (ConnectionError, SQLAlchemyError) as error:
+            if message.next_attempt_at is None or message.next_attempt_at <= get_current_time():
+                raise
+            logger.warning("Cannot record message %s as %s: %r", message.id, status, error)
+            await asyncio.sleep(RECORD_RETRY_DELAY_SECONDS)
 
 
 async def attempt_delivery(settings: Settings, message: OutboxMessage) -> MailStatus:

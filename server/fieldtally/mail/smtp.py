@@ -1,7 +1,8 @@
 """The SMTP client."""
 
 import asyncio
-from contextlib import closing
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing
 
 import aiosmtplib
 
@@ -30,10 +31,11 @@ def is_permanent_refusal(error: Exception) -> bool:
     )
 
 
-async def transmit_message(
-    settings: Settings, *, recipient: str, content: bytes, timeout_seconds: float
-) -> None:
-    """Send the serialized `content`, or raise `DeliveryError` within `timeout_seconds`."""
+@asynccontextmanager
+async def open_smtp_client(
+    settings: Settings, timeout_seconds: float
+) -> AsyncIterator[aiosmtplib.SMTP]:
+    """Yield a client that is logged in. Any failure, in the block too, is a `DeliveryError`."""
     password = settings.smtp_password
     client = aiosmtplib.SMTP(
         hostname=settings.smtp_host,
@@ -43,15 +45,23 @@ async def transmit_message(
         use_tls=settings.smtp_security == "tls",
         start_tls=settings.smtp_security == "starttls",
     )
-    sender = encode_address(settings.mail_from.email)
     try:
         # Closing without QUIT: its reply could outlast the timeout or fail an accepted message.
         with closing(client):
             async with asyncio.timeout(timeout_seconds):
                 await client.connect()
-                await client.sendmail(sender, [encode_address(recipient)], content)
+                yield client
     except (aiosmtplib.SMTPException, OSError) as error:
         raise DeliveryError(error) from error
+
+
+async def transmit_message(
+    settings: Settings, *, recipient: str, content: bytes, timeout_seconds: float
+) -> None:
+    """Send the serialized `content`, or raise `DeliveryError` within `timeout_seconds`."""
+    sender = encode_address(settings.mail_from.email)
+    async with open_smtp_client(settings, timeout_seconds) as client:
+        await client.sendmail(sender, [encode_address(recipient)], content)
 
 
 async def send_mail(settings: Settings, mail: Mail, *, timeout_seconds: float) -> None:

@@ -12,9 +12,11 @@ from io import BytesIO
 from time import monotonic
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldtally.core.errors import ApiError, ErrorCode
+from fieldtally.core.resources import Resources
 from fieldtally.core.settings import Settings
 from fieldtally.core.time import get_current_time, get_local_date
 from fieldtally.files.models import Visibility
@@ -110,6 +112,25 @@ async def release_lease(session: AsyncSession, quotation_id: UUID, expires_at: d
     quotation = await lock_record(session, Quotation, quotation_id)
     if quotation is not None and quotation.lease_expires_at == expires_at:
         quotation.lease_expires_at = None
+
+
+async def release_expired_leases(resources: Resources) -> None:
+    """Record and announce the sends whose process died. Reads do not depend on this job."""
+    async with resources.session_factory() as session:
+        quotation_ids = await session.scalars(
+            select(Quotation.id).where(Quotation.lease_expires_at <= get_current_time())
+        )
+        for quotation_id in quotation_ids.all():
+            quotation = await lock_record(session, Quotation, quotation_id)
+            if quotation and quotation.lease_expires_at and not quotation.is_sending:
+                quotation.lease_expires_at = None
+                # The recipient of an interrupted resend is not stored.
+                if quotation.stored_status is QuotationStatus.FAILED:
+                    quotation.add_event(
+                        QuotationEventType.SEND_FAILED, recipient_email=quotation.customer_email
+                    )
+                await publish_change(session, quotation)
+            await session.commit()
 
 
 async def replace_pdf(

@@ -69,6 +69,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("outcome IN ('awaiting', 'opened')"),
     )
     op.create_index(
+        "ix_quotations_lease_expires_at",
+        "quotations",
+        ["lease_expires_at"],
+        postgresql_where=sa.text("lease_expires_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_quotations_search_text",
         "quotations",
         ["search_text"],

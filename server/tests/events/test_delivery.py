@@ -1,13 +1,12 @@
 import secrets
 from uuid import uuid4
 
-import httpx
 import pytest
 
 from fieldtally.events.service import Event, emit_event
 from tests.auth.factories import build_headers, issue_access_token
 from tests.entries.factories import build_entry_body, build_entry_path
-from tests.support.servers import run_api_process
+from tests.support.servers import create_http_client, run_api_process
 from tests.support.sockets import receive_event
 
 
@@ -26,7 +25,7 @@ async def second_process_client(environment, resources, salesperson):
     headers = build_headers(await issue_access_token(resources, salesperson))
     async with (
         run_api_process(environment) as (url, _process),
-        httpx.AsyncClient(base_url=url, headers=headers, trust_env=False, timeout=30) as client,
+        create_http_client(url, headers) as client,
     ):
         yield client
 

@@ -11,12 +11,14 @@ from tests.quotations.factories import (
     build_quotation_body,
     create_failed_quotation,
     get_attached_pdf,
+    get_id,
     get_pdf_text,
     list_event_types,
     read_quotation,
     update_quotation,
 )
 from tests.support.responses import get_error
+from tests.support.sockets import receive_event
 
 
 async def test_refused_message_gives_502_and_the_failed_status(
@@ -143,3 +145,31 @@ async def test_retry_after_an_expired_lease_keeps_the_number(
     quotation = (await salesperson_client.post(f"{sending_path}/send", json={})).json()
 
     assert (quotation["status"], quotation["number"][-5:]) == ("sent", "-0001")
+
+
+async def test_worker_announces_an_expired_lease(
+    sending_path, session, resources, open_socket, salesperson
+):
+    await update_quotation(session, sending_path, lease_expires_at=build_past_instant())
+    socket = await open_socket(salesperson)
+
+    await delivery.release_expired_leases(resources)
+
+    assert await receive_event(socket) == {"type": "quote.updated", "id": get_id(sending_path)}
+
+
+async def test_worker_records_an_expired_lease_once(
+    salesperson_client, sending_path, session, resources
+):
+    await update_quotation(session, sending_path, lease_expires_at=build_past_instant())
+
+    await delivery.release_expired_leases(resources)
+    await delivery.release_expired_leases(resources)
+
+    assert await list_event_types(salesperson_client, sending_path) == ["send_failed"]
+
+
+async def test_worker_keeps_a_current_lease(salesperson_client, sending_path, resources):
+    await delivery.release_expired_leases(resources)
+
+    assert (await read_quotation(salesperson_client, sending_path))["isSending"]

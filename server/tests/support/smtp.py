@@ -21,6 +21,8 @@ class Inbox:
         self.is_unresponsive = False
         # Refused permanently.
         self.refused_addresses = set()
+        # Called after a message is stored and before it is confirmed.
+        self.on_message = lambda: None
 
     def list_messages(self, recipient):
         return [message for message in self.messages if message["X-Envelope-To"] == recipient]
@@ -38,16 +40,20 @@ class Inbox:
         message = email.message_from_bytes(content, policy=email.policy.default)
         message["X-Envelope-To"] = ", ".join(envelope.rcpt_tos)
         self.messages.append(message)
+        self.on_message()
         if self.is_unresponsive:
             await asyncio.Event().wait()
         return "250 OK"
 
 
 @asynccontextmanager
-async def run_smtp_server(inbox):
-    """Yield the port of an SMTP server on loopback."""
+async def run_smtp_server(inbox, *, port=0, implicit_tls_context=None, **options):
+    """Yield the port of an SMTP server on loopback. `options` are those of aiosmtpd."""
     server = await asyncio.get_running_loop().create_server(
-        lambda: SMTP(inbox, hostname="localhost"), "127.0.0.1", 0
+        lambda: SMTP(inbox, hostname="localhost", **options),
+        "127.0.0.1",
+        port,
+        ssl=implicit_tls_context,
     )
     try:
         yield server.sockets[0].getsockname()[1]

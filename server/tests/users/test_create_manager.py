@@ -1,18 +1,13 @@
-from subprocess import PIPE
-
 from tests.auth.factories import sign_in
-from tests.support.servers import run_module
+from tests.support.servers import run_to_completion
 from tests.users.factories import PASSWORD
 
 
 async def run_create_manager(environment, email, password):
-    """Return the exit status and the standard error."""
     arguments = ["create-manager", "--email", email, "--name", "Ann Lee", "--password-stdin"]
-    async with run_module(
-        environment, "fieldtally.cli", *arguments, stdin=PIPE, stderr=PIPE
-    ) as process:
-        _, error_output = await process.communicate(f"{password}\n".encode())
-        return process.returncode, error_output.decode().strip()
+    return await run_to_completion(
+        environment, "fieldtally.cli", *arguments, input_text=f"{password}\n"
+    )
 
 
 async def test_created_manager_signs_in(environment, anonymous_client):

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from fieldtally.auth.router import router as auth_router
+from fieldtally.core.access_log import redact_access_log
 from fieldtally.core.body_limit import BodyLimitMiddleware
 from fieldtally.core.default_headers import DefaultHeadersMiddleware
 from fieldtally.core.error_handlers import add_error_handlers
@@ -92,6 +93,7 @@ def build_api() -> FastAPI:
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
+    redact_access_log()
     app = build_api()
     app.state.settings = settings or Settings()
     return app

@@ -28,6 +28,8 @@ from fieldtally.quotations.values import QuotationEvent, QuoteItem
 from fieldtally.sync.schemas import SyncedRecordFilters, SyncedRecordRead, SyncedRecordWrite
 
 MAX_ITEM_COUNT = 50
+MAX_DESCRIPTION_LENGTH = 2000
+MAX_DESCRIPTION_LINE_COUNT = 20
 MAX_NOTE_LENGTH = 1000
 
 OutcomeNote = Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)]
@@ -74,7 +76,7 @@ class DuplicatedQuotation(Quotation):
 
 class QuoteItemWrite(Schema):
     product_id: UUID | None = None
-    description: Annotated[Text, Field(min_length=1, max_length=2000)]
+    description: Annotated[Text, Field(min_length=1, max_length=MAX_DESCRIPTION_LENGTH)]
     qty: Quantity
     unit_price: UnitPrice
     discount_pct: DiscountPercentage

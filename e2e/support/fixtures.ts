@@ -7,7 +7,6 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { preview } from 'vite';
 
 import { findFreePort } from 'dev/scripts/network';
 import { runPythonModule } from 'dev/scripts/python';
@@ -16,12 +15,11 @@ import { addMember, logIn, type Member, type MemberDetails } from './apiClient';
 import { ApiServer } from './ApiServer';
 import { MailServer } from './MailServer';
 import {
-  BUILD_DIRECTORY,
   getTestEnvironment,
   MANAGER,
   TEMPLATE_DATABASE_NAME,
-  VITE_CONFIG_PATH,
 } from './run';
+import { startPreviewServer } from './previewServer';
 import { signIn } from './steps';
 
 interface Fixtures {
@@ -67,13 +65,7 @@ export const test = base.extend<Fixtures>({
   },
 
   baseURL: async ({ apiServer }, provide) => {
-    const previewServer = await preview({
-      configFile: VITE_CONFIG_PATH,
-      logLevel: 'silent',
-      build: { outDir: BUILD_DIRECTORY },
-      preview: { port: 0 },
-      server: { proxy: { '/api': { target: apiServer.url } } },
-    });
+    const previewServer = await startPreviewServer(apiServer.url);
     await provide(previewServer.resolvedUrls?.local[0]);
     await previewServer.close();
   },

@@ -70,7 +70,9 @@ async def write_values(
         raise InvalidFieldsError({"productIds": FieldErrorCode.INVALID})
     stakeholder.name = values.name
     stakeholder.email = values.email
-    stakeholder.assigned_products = products
+    # A client cannot name the deleted products, because responses omit them.
+    deleted_products = [each for each in stakeholder.assigned_products if each.deleted_at]
+    stakeholder.assigned_products = list({*products, *deleted_products})
     session.add(stakeholder)
     await flush_unique(session, UNIQUE_FIELDS)
 

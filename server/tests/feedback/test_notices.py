@@ -92,6 +92,18 @@ async def test_feedback_on_a_deleted_product_reaches_its_stakeholders(
     assert list_recipients(inbox) == STAKEHOLDER_EMAILS
 
 
+async def test_edited_stakeholder_still_receives_feedback_on_a_deleted_product(
+    salesperson_client, manager_client, product, stakeholders, inbox
+):
+    await manager_client.delete(f"/products/{product.id}")
+    path = f"/stakeholders/{stakeholders[0].id}"
+    await manager_client.put(path, json=(await manager_client.get(path)).json())
+
+    await submit_feedback(salesperson_client, product)
+
+    assert list_recipients(inbox) == STAKEHOLDER_EMAILS
+
+
 async def test_notices_are_pending_during_an_outage(salesperson_client, feedback_during_outage):
     assert await get_counts(salesperson_client) == (0, 2, 0)
 

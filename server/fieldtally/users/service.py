@@ -39,7 +39,8 @@ async def list_users(session: AsyncSession, *, query: PageQuery) -> RecordPage[U
 async def get_user(session: AsyncSession, *, user_id: UUID, for_update: bool = False) -> User:
     statement = select_users().where(User.id == user_id).execution_options(populate_existing=True)
     if for_update:
-        statement = statement.with_for_update(of=User, key_share=True)
+        # A change of the unique address needs the full lock, and upgrading to it can deadlock.
+        statement = statement.with_for_update(of=User)
     user = await session.scalar(statement)
     if user is None:
         raise NotFoundError("User", user_id)

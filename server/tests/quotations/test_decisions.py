@@ -2,7 +2,6 @@ import asyncio
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import text
 
 from fieldtally.quotations.models import Quotation
 from fieldtally.quotations.outcomes import expire_quotations
@@ -16,28 +15,16 @@ from tests.quotations.factories import (
     read_quotation,
     update_quotation,
 )
+from tests.support.locks import wait_for_blocked_transactions
 from tests.support.smtp import get_text
-from tests.support.waiting import wait_until
 from tests.users.factories import create_user
 
 ACCEPTANCE = {"decision": "accept", "name": "Dana Whitfield"}
 DECLINE = {"decision": "decline", "reason": "Over budget."}
 
-WAITING_LOCK_COUNT = text(
-    "SELECT count(*) FROM pg_locks JOIN pg_database ON pg_database.oid = database "
-    "WHERE NOT granted AND datname = current_database()"
-)
-
 
 def list_notices(inbox):
     return inbox.list_messages("sam@team.example")
-
-
-async def wait_for_blocked_transactions(session, expected_count):
-    async def is_blocked():
-        return await session.scalar(WAITING_LOCK_COUNT) == expected_count
-
-    await wait_until(is_blocked)
 
 
 @pytest.mark.parametrize(

@@ -3,8 +3,13 @@ from uuid import uuid4
 
 import pytest
 
+from fieldtally.entries.schemas import EntryWrite
+from fieldtally.entries.service import save_entry
+from fieldtally.users.location import record_location
 from fieldtally.users.models import Role
-from tests.entries.factories import create_entry
+from fieldtally.users.schemas import LocationFix
+from tests.entries.factories import build_entry_body, create_entry
+from tests.support.locks import wait_for_blocked_transactions
 from tests.support.responses import get_error, get_field_errors, list_all_pages, list_item_values
 from tests.users.factories import build_user_body, create_user
 
@@ -142,3 +147,19 @@ async def test_concurrent_demotions_leave_one_manager(create_client, session):
     )
 
     assert sorted(response.status_code for response in responses) == [200, 200, 200, 409]
+
+
+async def test_address_change_does_not_deadlock_with_a_located_entry(
+    manager_client, salesperson, session
+):
+    path = f"/users/{salesperson.id}"
+    values = EntryWrite.model_validate(build_entry_body())
+    await save_entry(session, user=salesperson, entry_id=uuid4(), values=values)
+    request = asyncio.create_task(manager_client.patch(path, json={"email": "sr@team.example"}))
+    await wait_for_blocked_transactions(session, 1)
+
+    fix = LocationFix(lat=51.5, lng=0, at=values.occurred_at)
+    await record_location(session, user=salesperson, fix=fix)
+    await session.commit()
+
+    assert (await request).status_code == 200

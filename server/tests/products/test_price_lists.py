@@ -44,6 +44,29 @@ def test_a_csv_variation_gives_the_same_product(content):
     assert list_products(content) == [EXPECTED_PRODUCT]
 
 
+@pytest.mark.parametrize("content", ["Bolt;B1;12,50", 'Bolt,B1,"12,50"\n', "Bolt\tB1\t12.50"])
+def test_csv_without_a_header_is_read_as_name_sku_and_price(content):
+    assert list_products(content) == [("Bolt", "B1", "12.50", "EUR")]
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param("B1;Bolt;12,50", id="sku-first"),
+        pytest.param("Bolt M8;Nut M8;12,50", id="two-names"),
+        pytest.param("B1;M8;12,50", id="two-codes"),
+        pytest.param("Bolt;100;12,50", id="quantity-or-sku"),
+        pytest.param("Bolt;B1;9,00;12,50", id="two-prices"),
+        pytest.param("Bolt,B1,12,50", id="unquoted-decimal-comma"),
+    ],
+)
+def test_csv_without_a_header_is_refused_unless_its_columns_are_evident(content):
+    with pytest.raises(ApiError) as error:
+        preview_file(content)
+
+    assert error.value.fields == {"name": "required", "sku": "required", "unitPrice": "required"}
+
+
 def test_a_workbook_keeps_the_leading_zeros_that_it_shows():
     content = build_workbook([HEADER, ["Café crème", 7, 1234.5]], {"B2": "000"})
 

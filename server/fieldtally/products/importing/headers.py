@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from fieldtally.core.errors import FieldErrorCode
 from fieldtally.core.search import normalize_text
 from fieldtally.products.importing.currencies import list_matching_currencies
+from fieldtally.products.importing.prices import split_price
 from fieldtally.products.importing.tables import InvalidPriceListError, Row
 
 REQUIRED_FIELDS = ("name", "sku", "unitPrice")
@@ -42,6 +43,8 @@ FIELD_RANKS_BY_TITLE = {
 
 TITLE_WORDS = re.compile(r"[^\s()\[\]_/,:]+")
 PARENTHESES = re.compile(r"\(.*?\)|\[.*?\]")
+# Letters and digits without a space, such as `B1` or `AX-100`.
+PRODUCT_CODE = re.compile(r"(?=.*\d)(?=.*[^\W\d])\S+")
 
 
 @dataclass(frozen=True)
@@ -92,3 +95,14 @@ def build_header(cells: list[str], columns: dict[str, list[int]]) -> Header:
         )
     column_indexes = {field: indexes[0] for field, indexes in columns.items()}
     return Header(cells, column_indexes, list_currency_marks(cells[column_indexes["unitPrice"]]))
+
+
+def infer_header(cells: list[str]) -> Header | None:
+    """Return the header of a row that is evidently a name, a SKU and a price, in this order."""
+    if len(cells) != len(REQUIRED_FIELDS):
+        return None
+    name, sku, price = cells
+    if PRODUCT_CODE.fullmatch(name) or not PRODUCT_CODE.fullmatch(sku) or not split_price(price):
+        return None
+    column_indexes = {field: index for index, field in enumerate(REQUIRED_FIELDS)}
+    return Header(list(REQUIRED_FIELDS), column_indexes, [])

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
 from functools import cached_property
-from itertools import islice
+from itertools import chain, islice
 
 from fieldtally.core.errors import FieldErrorCode
 from fieldtally.products.importing import tables
@@ -13,6 +13,7 @@ from fieldtally.products.importing.headers import (
     REQUIRED_FIELDS,
     Header,
     build_header,
+    infer_header,
     match_columns,
 )
 from fieldtally.products.importing.prices import find_group_separators
@@ -83,6 +84,17 @@ def read_product_rows(header: Header, rows: Iterator[Row]) -> list[Row]:
     return product_rows
 
 
+def read_headerless_csv(text: str) -> PriceList | None:
+    for delimiter in tables.DELIMITERS:
+        rows = tables.read_csv_rows(text, delimiter)
+        with suppress(csv.Error):
+            first_row = next(rows, None)
+            if first_row and (header := infer_header(first_row.cells)):
+                product_rows = read_product_rows(header, chain([first_row], rows))
+                return PriceList(header, product_rows, is_csv=True)
+    return None
+
+
 def read_price_list(content: bytes) -> PriceList:
     """Read the one sheet, or the one choice of delimiter, that has a complete header."""
     is_csv = not content.startswith(tables.ZIP_SIGNATURE)
@@ -106,6 +118,9 @@ def read_price_list(content: bytes) -> PriceList:
             message = "More than one sheet holds a price list."
             raise InvalidPriceListError(message, {"sheets": FieldErrorCode.DUPLICATE})
 
+    has_no_titles = len(missing_fields) == len(REQUIRED_FIELDS)
+    if is_csv and has_no_titles and (price_list := read_headerless_csv(text)):
+        return price_list
     if missing_fields:
         raise InvalidPriceListError(
             f"No header row has a column for: {', '.join(missing_fields)}.",

@@ -31,9 +31,9 @@ class EntryLocation(Coordinates):
 class EntryWrite(SyncedRecordWrite):
     type: EntryType
     contact_name: Name
-    company: ShortText
+    company: ShortText = ""
     occurred_at: Instant
-    notes: LongText
+    notes: LongText = ""
     follow_up_at: Instant | None = None
     follow_up_done_at: Instant | None = None
     location: EntryLocation | None = Field(

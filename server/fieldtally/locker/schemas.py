@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from fieldtally.core.pagination import Page, PageQuery
-from fieldtally.core.schemas import Email, Name, Schema, Text
+from fieldtally.core.schemas import Email, Instant, Name, Schema, Text
 from fieldtally.files.formats import FileKind
 from fieldtally.files.schemas import StoredFile
 from fieldtally.mail.models import MailStatus
@@ -44,6 +44,8 @@ class LockerFileCreate(LockerFileUpdate):
 class LockerFileQuery(PageQuery):
     kind: FileKind | None = None
     owner_id: UUID | None = None
+    start_at: Instant | None = Field(default=None, description="Inclusive.")
+    end_at: Instant | None = Field(default=None, description="Exclusive.")
 
 
 class Share(Schema):

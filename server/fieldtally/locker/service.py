@@ -27,6 +27,10 @@ async def list_locker_files(
         statement = statement.where(LockerFile.kind == query.kind)
     if query.owner_id is not None:
         statement = statement.where(LockerFile.owner_id == query.owner_id)
+    if query.start_at is not None:
+        statement = statement.where(LockerFile.created_at >= query.start_at)
+    if query.end_at is not None:
+        statement = statement.where(LockerFile.created_at < query.end_at)
     return await fetch_page(session, statement, keyset=NEWEST_FIRST, model=LockerFile, query=query)
 
 

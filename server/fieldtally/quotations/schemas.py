@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
@@ -29,7 +30,6 @@ from fieldtally.sync.schemas import SyncedRecordFilters, SyncedRecordRead, Synce
 
 MAX_ITEM_COUNT = 50
 MAX_DESCRIPTION_LENGTH = 2000
-MAX_DESCRIPTION_LINE_COUNT = 20
 MAX_NOTE_LENGTH = 1000
 
 OutcomeNote = Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)]
@@ -79,20 +79,22 @@ class QuoteItemWrite(Schema):
     description: Annotated[Text, Field(min_length=1, max_length=MAX_DESCRIPTION_LENGTH)]
     qty: Quantity
     unit_price: UnitPrice
-    discount_pct: DiscountPercentage
+    discount_pct: DiscountPercentage = Decimal("0.000")
 
 
 class QuotationWrite(SyncedRecordWrite):
     """A draft may be incomplete: the send checks the customer, the items and the validity."""
 
-    customer_name: ShortText
-    customer_email: Annotated[Text, Field(max_length=254)]
+    customer_name: ShortText = ""
+    customer_email: Annotated[Text, Field(max_length=254)] = ""
     currency: CurrencyCode | None = Field(
         default=None, description="By default the stored currency, or the organization's."
     )
-    items: list[QuoteItemWrite] = Field(max_length=MAX_ITEM_COUNT)
-    tax_pct: TaxPercentage
-    notes: LongText
+    items: list[QuoteItemWrite] = Field(default=[], max_length=MAX_ITEM_COUNT)
+    tax_pct: TaxPercentage | None = Field(
+        default=None, description="By default the stored tax, or the organization's."
+    )
+    notes: LongText = ""
     valid_until: ValidityDate | None = None
 
 

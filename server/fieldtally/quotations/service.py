@@ -93,13 +93,14 @@ async def save_draft(
     has_new_revision = is_new or session.is_modified(quotation)
     if not is_new:
         require_draft(quotation)
-    if values.currency is not None:
-        quotation.currency = values.currency
-    elif is_new:
-        quotation.currency = (await get_organization(session)).currency
+    elif values.currency is None or values.tax_pct is None:
+        organization = await get_organization(session)
+        quotation.currency, quotation.tax_pct = organization.currency, organization.default_tax_pct
+    quotation.currency = values.currency or quotation.currency
     quotation.customer_name, quotation.customer_email = values.customer_name, values.customer_email
     quotation.notes, quotation.valid_until = values.notes, values.valid_until
-    set_items(quotation, values.items, values.tax_pct)
+    tax_pct = quotation.tax_pct if values.tax_pct is None else values.tax_pct
+    set_items(quotation, values.items, tax_pct)
 
     # A revision identifies one content, so that a send can name what the user saw.
     if not has_new_revision:

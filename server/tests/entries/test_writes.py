@@ -32,6 +32,14 @@ async def test_put_creates_an_entry_under_the_given_id(salesperson_client, sales
     }
 
 
+async def test_company_and_notes_may_be_omitted(salesperson_client):
+    body = {"type": "call", "contactName": "Priya Shah", "occurredAt": "2025-03-10T09:00:00Z"}
+
+    entry = (await salesperson_client.put(build_entry_path(), json=body)).json()
+
+    assert (entry["company"], entry["notes"]) == ("", "")
+
+
 async def test_put_replaces_the_fields_of_an_entry(salesperson_client):
     path = build_entry_path()
     await salesperson_client.put(path, json=build_entry_body(followUpAt="2025-04-01T09:00:00Z"))

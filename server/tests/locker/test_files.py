@@ -48,6 +48,13 @@ async def test_list_filters_by_kind(salesperson_client):
     assert await list_titles(salesperson_client, kind="presentation") == ["Pitch"]
 
 
+async def test_period_includes_its_start_and_excludes_its_end(salesperson_client):
+    files = [await create_locker_file(salesperson_client, title=title) for title in "ABC"]
+    period = {"startAt": files[1]["createdAt"], "endAt": files[2]["createdAt"]}
+
+    assert await list_titles(salesperson_client, **period) == ["B"]
+
+
 async def test_tags_are_lowercase_without_repeats(salesperson_client):
     locker_file = await create_locker_file(salesperson_client, tags=[" Pricing", "pricing", "Q1"])
 

@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 import pytest
 
 from tests.organization.factories import create_organization
@@ -56,6 +58,32 @@ async def test_value_out_of_bounds_is_refused(salesperson_client, field, value, 
     response = await put_draft(salesperson_client, **{field: value})
 
     assert get_field_errors(response) == {field: code}
+
+
+async def test_draft_may_omit_every_field(salesperson_client):
+    draft = (await salesperson_client.put(build_quotation_path(), json={})).json()
+
+    assert (draft["customerName"], draft["items"], draft["total"]) == ("", [], "0.00")
+
+
+async def test_item_may_omit_its_discount(salesperson_client):
+    response = await put_draft(
+        salesperson_client, items=[{"description": "Hose", "qty": 2, "unitPrice": 5}]
+    )
+
+    assert response.json()["items"][0]["discountPct"] == "0.000"
+
+
+async def test_new_draft_without_a_tax_takes_the_default(salesperson_client, session):
+    await create_organization(session, default_tax_pct=Decimal("19.000"))
+
+    response = await salesperson_client.put(build_quotation_path(), json={})
+
+    assert response.json()["taxPct"] == "19.000"
+
+
+async def test_put_without_a_tax_keeps_the_stored_one(salesperson_client, draft_path):
+    assert (await salesperson_client.put(draft_path, json={})).json()["taxPct"] == "20.000"
 
 
 async def test_line_too_large_for_the_column_is_reported_on_that_line(salesperson_client):

@@ -1,19 +1,15 @@
-"""The columns of each export. Text that a user typed passes through `escape_formula`."""
-
-from functools import cache
+"""The columns of each export. Text that a user typed passes through `quote_text`."""
 
 from sqlalchemy import ColumnElement, Float, SQLColumnExpression, case, func
 
-from fieldtally.entries.models import Entry
-from fieldtally.exports.spreadsheet import Column, create_time_formatter, escape_formula
+from fieldtally.entries.models import Entry, EntryType
+from fieldtally.exports.local_time import format_local_time
+from fieldtally.exports.spreadsheet import Columns, quote_text
 from fieldtally.quotations.models import Quotation, QuotationOutcome, QuotationStatus
 from fieldtally.quotations.service import build_outcome_condition, build_status_condition
 from fieldtally.users.models import User
 
-MEMBER_COLUMN = Column("Member", User.name, escape_formula)
 
-
-@cache
 def format_choice(value: str | None) -> str:
     """Return the app's label for an entry type, a quotation status or an outcome."""
     return "No response" if value == QuotationOutcome.AWAITING else (value or "").capitalize()
@@ -24,47 +20,45 @@ def round_coordinate(degrees: SQLColumnExpression[float | None]) -> ColumnElemen
     return func.round(degrees * 1e5, type_=Float) / 1e5
 
 
-def list_entry_columns(time_zone: str) -> list[Column]:
-    format_time = create_time_formatter(time_zone)
-    return [
-        Column("Date and time", Entry.occurred_at, format_time),
-        MEMBER_COLUMN,
-        Column("Type", Entry.type, format_choice),
-        Column("Contact", Entry.contact_name, escape_formula),
-        Column("Company", Entry.company, escape_formula),
-        Column("Notes", Entry.notes, escape_formula),
-        Column("Follow-up due", Entry.follow_up_at, format_time),
-        Column("Follow-up done", Entry.follow_up_done_at, format_time),
-        Column("Latitude", round_coordinate(Entry.latitude)),
-        Column("Longitude", round_coordinate(Entry.longitude)),
-    ]
+def list_entry_columns(time_zone: str) -> Columns:
+    return {
+        "Date and time": format_local_time(Entry.occurred_at, time_zone),
+        "Member": quote_text(User.name),
+        "Type": case(*((Entry.type == value, format_choice(value)) for value in EntryType)),
+        "Contact": quote_text(Entry.contact_name),
+        "Company": quote_text(Entry.company),
+        "Notes": quote_text(Entry.notes),
+        "Follow-up due": format_local_time(Entry.follow_up_at, time_zone),
+        "Follow-up done": format_local_time(Entry.follow_up_done_at, time_zone),
+        "Latitude": round_coordinate(Entry.latitude),
+        "Longitude": round_coordinate(Entry.longitude),
+    }
 
 
-def list_quotation_columns(time_zone: str) -> list[Column]:
-    format_time = create_time_formatter(time_zone)
+def list_quotation_columns(time_zone: str) -> Columns:
     # The lists' filter conditions apply the current time to the stored status and outcome.
     status = case(
-        *((build_status_condition(status), status.value) for status in QuotationStatus),
-        else_=QuotationStatus.DRAFT.value,
+        *((build_status_condition(value), format_choice(value)) for value in QuotationStatus),
+        else_=format_choice(QuotationStatus.DRAFT),
     )
     outcome = case(
-        *((build_outcome_condition(outcome), outcome.value) for outcome in QuotationOutcome)
+        *((build_outcome_condition(value), format_choice(value)) for value in QuotationOutcome)
     )
-    return [
-        Column("Number", Quotation.number),
-        MEMBER_COLUMN,
-        Column("Customer", Quotation.customer_name, escape_formula),
-        Column("Customer e-mail", Quotation.customer_email, escape_formula),
-        Column("Status", status, format_choice),
-        Column("Outcome", outcome, format_choice),
-        Column("Created", Quotation.created_at, format_time),
-        Column("Sent", Quotation.sent_at, format_time),
-        Column("Valid until", Quotation.valid_until),
-        Column("Items", func.jsonb_array_length(Quotation.items)),
-        Column("Currency", Quotation.currency),
-        Column("Subtotal", Quotation.subtotal),
-        Column("Tax %", Quotation.tax_pct),
-        Column("Tax", Quotation.total - Quotation.subtotal),
-        Column("Total", Quotation.total),
-        Column("Notes", Quotation.notes, escape_formula),
-    ]
+    return {
+        "Number": Quotation.number,
+        "Member": quote_text(User.name),
+        "Customer": quote_text(Quotation.customer_name),
+        "Customer e-mail": quote_text(Quotation.customer_email),
+        "Status": status,
+        "Outcome": outcome,
+        "Created": format_local_time(Quotation.created_at, time_zone),
+        "Sent": format_local_time(Quotation.sent_at, time_zone),
+        "Valid until": func.to_char(Quotation.valid_until, "YYYY-MM-DD"),
+        "Items": func.jsonb_array_length(Quotation.items),
+        "Currency": quote_text(Quotation.currency),
+        "Subtotal": Quotation.subtotal,
+        "Tax %": Quotation.tax_pct,
+        "Tax": Quotation.total - Quotation.subtotal,
+        "Total": Quotation.total,
+        "Notes": quote_text(Quotation.notes),
+    }

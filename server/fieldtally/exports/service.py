@@ -17,7 +17,7 @@ from fieldtally.entries.models import Entry
 from fieldtally.exports.columns import list_entry_columns, list_quotation_columns
 from fieldtally.exports.mails import build_export_mail
 from fieldtally.exports.schemas import EntryExport, ExportRequest
-from fieldtally.exports.spreadsheet import Column, build_attachment
+from fieldtally.exports.spreadsheet import Columns, build_attachment, join_cells
 from fieldtally.mail.outbox import enqueue_mail
 from fieldtally.quotations import service as quotation_service
 from fieldtally.quotations.models import Quotation
@@ -36,7 +36,7 @@ class ExportSource:
     model: type[Entry | Quotation]
     statement: Select[Any]
     keyset: Keyset
-    columns: Sequence[Column]
+    columns: Columns
 
 
 def build_source(manager: User, request: ExportRequest) -> ExportSource:
@@ -57,33 +57,32 @@ def build_source(manager: User, request: ExportRequest) -> ExportSource:
     )
 
 
-async def fetch_rows(
+async def fetch_lines(
     session: AsyncSession, source: ExportSource, search_text: str
-) -> Sequence[Sequence[Any]]:
-    """Return the matching rows in the list's order, or refuse more than `MAX_ROW_COUNT`.
+) -> Sequence[str]:
+    """Return the CSV line of each match in the list's order, or refuse more than `MAX_ROW_COUNT`.
 
     The limit applies before the sort, so the scan of an oversized set ends early.
     """
     keyset = source.keyset
-    expressions = [keyset.column, keyset.id_column, *(item.expression for item in source.columns)]
     matches = (
         source.statement.with_only_columns(
-            *(expression.label(f"column_{index}") for index, expression in enumerate(expressions))
+            join_cells(source.columns), keyset.column, keyset.id_column
         )
         .join_from(source.model, User, User.id == source.model.owner_id)
         .where(source.model.build_match_condition(search_text))
         .limit(MAX_ROW_COUNT + 1)
         .subquery()
     )
-    position, record_id, *values = matches.c
-    statement = select(*values).order_by(*keyset.build_ordering(position, record_id))
+    line, position, record_id = matches.c
+    statement = select(line).order_by(*keyset.build_ordering(position, record_id))
     # Executing on the connection skips the ORM's processing of each row.
     connection = await session.connection()
-    rows = (await connection.execute(statement)).all()
-    if len(rows) > MAX_ROW_COUNT:
+    lines = (await connection.scalars(statement)).all()
+    if len(lines) > MAX_ROW_COUNT:
         message = f"The filters match more than {MAX_ROW_COUNT} rows; narrow them."
         raise ApiError(ErrorCode.EXPORT_TOO_LARGE, message)
-    return rows
+    return lines
 
 
 async def export_records(
@@ -91,13 +90,13 @@ async def export_records(
 ) -> int:
     """Enqueue the e-mail and return the number of rows in its file."""
     source = build_source(manager, request)
-    rows = await fetch_rows(session, source, request.search_text)
+    lines = await fetch_lines(session, source, request.search_text)
     owner = await session.get(User, request.owner_id) if request.owner_id else None
     # Releases the connection while the file is written.
     await session.commit()
 
     file_stem = f"fieldtally-{source.title}-{get_local_date(request.time_zone)}"
-    attachment = await asyncio.to_thread(build_attachment, file_stem, source.columns, rows)
+    attachment = await asyncio.to_thread(build_attachment, file_stem, source.columns, lines)
     if len(attachment.content) > MAX_ATTACHMENT_BYTES:
         message = f"The zipped file exceeds {MAX_ATTACHMENT_BYTES} bytes; narrow the filters."
         raise ApiError(ErrorCode.EXPORT_TOO_LARGE, message)
@@ -108,7 +107,7 @@ async def export_records(
         request=request,
         owner=owner,
         attachment=attachment,
-        row_count=len(rows),
+        row_count=len(lines),
     )
     await enqueue_mail(session, settings, mail)
-    return len(rows)
+    return len(lines)

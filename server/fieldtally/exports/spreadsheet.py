@@ -1,15 +1,14 @@
-"""Writes rows as a CSV file that a spreadsheet application reads correctly."""
+"""A CSV file that a spreadsheet application reads correctly.
 
-import csv
-from collections.abc import Callable, Iterable, Sequence
-from dataclasses import dataclass
-from datetime import datetime
-from io import BytesIO, StringIO
+PostgreSQL formats the lines, because Python takes four times as long and holds the GIL meanwhile.
+"""
+
+from collections.abc import Iterable, Mapping
+from io import BytesIO
 from typing import Any
 from zipfile import ZIP_DEFLATED, ZipFile
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import SQLColumnExpression
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, func
 
 from fieldtally.mail.message import Attachment
 
@@ -18,52 +17,33 @@ FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 # Base64 adds a third, and many mail servers refuse a message of more than 10 MB.
 MAX_UNCOMPRESSED_BYTES = 5 * 1024 * 1024
 
-
-@dataclass(frozen=True)
-class Column:
-    """`format_value` also receives nulls. Without it, a value is written as it is."""
-
-    heading: str
-    expression: SQLColumnExpression[Any]
-    format_value: Callable[[Any], str] | None = None
-
-    def format_cells(self, values: Iterable[Any]) -> Iterable[object]:
-        return values if self.format_value is None else map(self.format_value, values)
+# The expression of each cell, by its heading. A null is an empty cell.
+Columns = Mapping[str, SQLColumnExpression[Any]]
 
 
-def escape_formula(text: str) -> str:
-    """A leading apostrophe keeps a spreadsheet from evaluating `text`."""
-    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
+def quote_text(text: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """Return the cell for text that a user typed.
+
+    The quotes keep it whole in an application that also splits at semicolons, and a leading
+    apostrophe keeps a spreadsheet from evaluating it.
+    """
+    opening = case((func.left(text, 1).in_(FORMULA_PREFIXES), "\"'"), else_='"')
+    return func.concat(opening, func.replace(text, '"', '""'), '"')
 
 
-def create_time_formatter(time_zone: str) -> Callable[[datetime | None], str]:
-    """Format as `2025-03-10 23:30`, which spreadsheets parse in every locale."""
-    zone = ZoneInfo(time_zone)
-
-    def format_time(instant: datetime | None) -> str:
-        if instant is None:
-            return ""
-        local = instant.astimezone(zone)
-        return f"{local.date().isoformat()} {local.time().isoformat('minutes')}"
-
-    return format_time
+def join_cells(columns: Columns) -> ColumnElement[str]:
+    """`concat_ws` would drop a null together with its separator."""
+    first_cell, *cells = columns.values()
+    return func.concat(first_cell, *(part for cell in cells for part in (",", cell)))
 
 
-def write_csv(columns: Sequence[Column], rows: Sequence[Sequence[Any]]) -> bytes:
+def write_csv(columns: Columns, lines: Iterable[str]) -> bytes:
     """Return UTF-8 with a byte order mark, without which Excel assumes a legacy encoding."""
-    output = StringIO()
-    # All text is quoted, so that an application that also splits at semicolons keeps it whole.
-    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
-    writer.writerow(column.heading for column in columns)
-    cells_by_column = map(Column.format_cells, columns, zip(*rows, strict=True))
-    writer.writerows(zip(*cells_by_column, strict=True))
-    return output.getvalue().encode("utf-8-sig")
+    return "\r\n".join([",".join(columns), *lines, ""]).encode("utf-8-sig")
 
 
-def build_attachment(
-    file_stem: str, columns: Sequence[Column], rows: Sequence[Sequence[Any]]
-) -> Attachment:
-    file = Attachment(f"{file_stem}.csv", "text/csv", write_csv(columns, rows))
+def build_attachment(file_stem: str, columns: Columns, lines: Iterable[str]) -> Attachment:
+    file = Attachment(f"{file_stem}.csv", "text/csv", write_csv(columns, lines))
     if len(file.content) <= MAX_UNCOMPRESSED_BYTES:
         return file
     output = BytesIO()

@@ -100,6 +100,26 @@ async def test_times_follow_the_zone_across_daylight_saving(export_rows, session
     assert [row["Date and time"] for row in rows] == ["2025-03-09 23:30", "2025-03-08 23:30"]
 
 
+@pytest.mark.parametrize(
+    ("time_zone", "occurred_at", "expected_time"),
+    [
+        ("America/Los_Angeles", "2025-03-09T09:59:59Z", "2025-03-09 01:59"),
+        ("America/Los_Angeles", "2025-03-09T10:00:00Z", "2025-03-09 03:00"),
+        ("Australia/Lord_Howe", "2025-04-05T15:00:00Z", "2025-04-06 01:30"),
+        ("Asia/Calcutta", "2000-01-01T00:00:00Z", "2000-01-01 05:30"),
+        ("CET", "2100-07-01T12:00:00Z", "2100-07-01 14:00"),
+    ],
+)
+async def test_time_has_the_offset_of_its_instant(
+    export_rows, session, salesperson, time_zone, occurred_at, expected_time
+):
+    await create_entry(session, salesperson, occurred_at=datetime.fromisoformat(occurred_at))
+
+    [row] = await export_rows("entries", timeZone=time_zone)
+
+    assert row["Date and time"] == expected_time
+
+
 async def test_file_is_utf8_with_a_byte_order_mark(export_file, session, salesperson):
     await create_entry(session, salesperson, company="Café €")
 

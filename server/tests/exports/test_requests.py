@@ -22,9 +22,9 @@ async def insert_entries(session, owner, entry_count, notes=""):
     values |= dict.fromkeys(
         ("contact_name", "contact_key", "company", "customer_key", "search_text"), ""
     )
-    rows = select(func.gen_random_uuid(), *map(literal, values.values())).select_from(
-        func.generate_series(1, entry_count)
-    )
+    values["search_grams"] = []
+    cells = [literal(value, Entry.__table__.c[name].type) for name, value in values.items()]
+    rows = select(func.gen_random_uuid(), *cells).select_from(func.generate_series(1, entry_count))
     await session.execute(insert(Entry).from_select(["id", *values], rows))
     await session.commit()
 

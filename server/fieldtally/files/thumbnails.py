@@ -5,10 +5,9 @@ A decoder that crashes, hangs or allocates a large frame then cannot affect the 
 
 import asyncio
 import logging
-import sys
-from asyncio.subprocess import DEVNULL, PIPE
 from pathlib import Path
 
+from fieldtally.core.processes import run_script
 from fieldtally.core.settings import Settings
 from fieldtally.files.models import StoredFile
 from fieldtally.files.storage import get_content_path, get_thumbnail_path
@@ -27,27 +26,14 @@ def is_previewable(stored_file: StoredFile) -> bool:
     return stored_file.mime_type.startswith(("image/", "video/", "application/pdf"))
 
 
-async def run_renderer(*arguments: str | Path) -> None:
-    process = await asyncio.create_subprocess_exec(
-        sys.executable, "-P", RENDERER_PATH, *arguments, stdout=DEVNULL, stderr=PIPE
-    )
-    try:
-        _, error_output = await process.communicate()
-    finally:
-        if process.returncode is None:
-            process.kill()
-            await process.wait()
-    if process.returncode != 0:
-        raise ChildProcessError(process.returncode, error_output.splitlines()[-1:])
-
-
 async def create_thumbnail(settings: Settings, stored_file: StoredFile) -> bool:
     """Return whether a thumbnail was written. A failure is only logged."""
     if not is_previewable(stored_file):
         return False
     try:
         async with asyncio.timeout(TIMEOUT_SECONDS), renderer_semaphore:
-            await run_renderer(
+            await run_script(
+                RENDERER_PATH,
                 stored_file.mime_type,
                 get_content_path(settings, stored_file.id),
                 get_thumbnail_path(settings, stored_file.id),

@@ -81,6 +81,9 @@ async def test_pages_split_entries_of_one_instant(salesperson_client, salesperso
         ("ΟΔΟΣ", "οδοσ"),
         ("北京分公司", "分公"),
         ("renewal", "ew"),
+        ("北京分公司", "司"),
+        ("Договор", "ОГОВ"),
+        ("A_1 at 5%", "5% at"),
         ("renewal", "northwind RENEW priya"),
         ("A_1 at 5%", "a_1 5%"),
         ("C:\\temp", "c:\\"),
@@ -94,7 +97,14 @@ async def test_search_finds_the_entry(salesperson_client, salesperson, session, 
 
 
 @pytest.mark.parametrize(
-    ("notes", "search_text"), [("AB1", "A_1"), ("50", "5%"), ("renewal", "renewal invoice")]
+    ("notes", "search_text"),
+    [
+        ("AB1", "A_1"),
+        ("50", "5%"),
+        ("renewal", "renewal invoice"),
+        ("x q", "xq"),
+        pytest.param("北京 京分", "北京分", id="same-pairs-in-other-words"),
+    ],
 )
 async def test_search_omits_the_entry(salesperson_client, salesperson, session, notes, search_text):
     await create_entry(session, salesperson, notes=notes)
@@ -102,12 +112,13 @@ async def test_search_omits_the_entry(salesperson_client, salesperson, session, 
     assert await list_notes(salesperson_client, searchText=search_text) == []
 
 
-async def test_search_uses_the_edited_text(salesperson_client, salesperson, session):
+@pytest.mark.parametrize("search_text", ["signed", "gn"])
+async def test_search_uses_the_edited_text(salesperson_client, salesperson, session, search_text):
     entry = await create_entry(session, salesperson, notes="draft")
 
     await salesperson_client.put(f"/entries/{entry.id}", json=build_entry_body(notes="signed"))
 
-    assert await list_notes(salesperson_client, searchText="signed") == ["signed"]
+    assert await list_notes(salesperson_client, searchText=search_text) == ["signed"]
 
 
 async def test_search_pages_continue_past_the_window(

@@ -155,3 +155,13 @@ def test_page_breaks_lose_and_repeat_no_line(long_pdf_pages):
     lines = [f"Part {index:02d}" for index in range(50)]
     lines += [f"Detail {index:02d}" for index in range(39)]
     assert [line for line in lines if text.count(line) != 1] == []
+
+
+async def test_child_process_renders_the_same_text(salesperson_client, monkeypatch):
+    items = [build_item(description="Café 北京")]
+    expected_text = get_pdf_text(await render_draft(salesperson_client, items=items))
+    monkeypatch.setattr("fieldtally.quotations.pdf.MAX_IN_PROCESS_CHARACTERS", 0)
+
+    pdf = await render_draft(salesperson_client, items=items)
+
+    assert get_pdf_text(pdf) == expected_text

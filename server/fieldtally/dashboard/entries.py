@@ -14,7 +14,7 @@ from fieldtally.dashboard.schemas import (
     MemberReference,
 )
 from fieldtally.entries.models import Entry
-from fieldtally.users.models import User
+from fieldtally.users.models import CAN_SIGN_IN, User
 
 INSTANT_ARRAY = ARRAY(DateTime(timezone=True))
 
@@ -62,7 +62,7 @@ async def list_members_without_entries(
 ) -> list[MemberReference]:
     has_entry = exists().where(Entry.owner_id == User.id, period.build_condition(Entry.occurred_at))
     rows = await session.execute(
-        select(User.id, User.name).where(User.active, ~has_entry).order_by(User.search_text)
+        select(User.id, User.name).where(CAN_SIGN_IN, ~has_entry).order_by(User.search_text)
     )
     return [MemberReference(id=user_id, name=name) for user_id, name in rows]
 

@@ -10,7 +10,9 @@ from fieldtally.feedback.models import FeedbackStatus
 
 
 class DashboardQuery(Schema):
-    time_zone: TimeZoneName
+    time_zone: TimeZoneName | None = Field(
+        default=None, description="By default the organization's."
+    )
     period: PeriodName = PeriodName.LAST_30_DAYS
 
 
@@ -30,7 +32,9 @@ class TodaySummary(Schema):
     entry_count: int
     quotation_count: int = Field(description="Sent today and not withdrawn.")
     active_member_count: int
-    members_without_entries: list[MemberReference] = Field(description="Active members only.")
+    members_without_entries: list[MemberReference] = Field(
+        description="Active members who have joined."
+    )
 
 
 class DailyEntryCount(Schema):

@@ -13,9 +13,10 @@ from fieldtally.dashboard.quotations import select_sent_count, summarize_quotati
 from fieldtally.entries.models import Entry
 from fieldtally.feedback.models import Feedback, FeedbackStatus
 from fieldtally.organization.models import Organization
+from fieldtally.organization.service import get_organization
 from fieldtally.products.models import Product
 from fieldtally.stakeholders.models import Stakeholder
-from fieldtally.users.models import User
+from fieldtally.users.models import CAN_SIGN_IN, User
 
 SETUP_PROGRESS = select(
     exists().where(Organization.name.is_not(None)).label("has_organization"),
@@ -29,9 +30,10 @@ SETUP_PROGRESS = select(
 async def build_dashboard(
     session: AsyncSession, *, query: schemas.DashboardQuery
 ) -> schemas.Dashboard:
-    local_date = get_local_date(query.time_zone)
-    today = Period(local_date, local_date, query.time_zone)
-    period, previous_period = resolve_periods(query.period, local_date, query.time_zone)
+    time_zone = query.time_zone or (await get_organization(session)).time_zone
+    local_date = get_local_date(time_zone)
+    today = Period(local_date, local_date, time_zone)
+    period, previous_period = resolve_periods(query.period, local_date, time_zone)
     return schemas.Dashboard(
         period=schemas.DateRange.model_validate(period),
         today=await summarize_today(session, today=today),
@@ -48,7 +50,7 @@ async def summarize_today(session: AsyncSession, *, today: Period) -> schemas.To
         select(
             select(func.count()).where(today.build_condition(Entry.occurred_at)).scalar_subquery(),
             select_sent_count(today).scalar_subquery(),
-            select(func.count()).where(User.active).scalar_subquery(),
+            select(func.count()).where(CAN_SIGN_IN).scalar_subquery(),
         )
     )
     entry_count, quotation_count, active_member_count = result.one()

@@ -10,7 +10,7 @@ from fieldtally.organization.service import get_organization
 from fieldtally.quotations.models import Quotation
 from fieldtally.quotations.pdf import PDF_MIME_TYPE, build_file_name
 from fieldtally.quotations.presentation import QuotationView, build_view
-from fieldtally.users.models import Role, User
+from fieldtally.users.models import CAN_SIGN_IN, Role, User
 
 
 def build_customer_mail(
@@ -33,7 +33,7 @@ async def enqueue_decision_notices(
 ) -> None:
     """Report the last event of `quotation` to its owner or, if inactive, to the managers."""
     owner = await session.get_one(User, quotation.owner_id)
-    active_managers = select(User).where(User.role == Role.MANAGER, User.active)
+    active_managers = select(User).where(User.role == Role.MANAGER, CAN_SIGN_IN)
     recipients = [owner] if owner.active else list(await session.scalars(active_managers))
     view = build_view(quotation, await get_organization(session), owner)
     decision = quotation.history[-1]

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, select
+from sqlalchemy import ForeignKey, and_, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from fieldtally.core.models import Base
@@ -76,3 +76,7 @@ class User(Searchable, Base):
     def list_search_values(self) -> list[str | None]:
         """The name comes first, because the team list is sorted by `search_text`."""
         return [self.name, self.email, self.region]
+
+
+# Excludes an invited member, whose address is unconfirmed and who cannot work yet.
+CAN_SIGN_IN = and_(User.active, User.password_hash.is_not(None))

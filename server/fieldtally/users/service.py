@@ -21,7 +21,7 @@ from fieldtally.core.pagination import Keyset, PageQuery, RecordPage, fetch_page
 from fieldtally.core.settings import Settings
 from fieldtally.events.service import emit_event, revoke_sockets
 from fieldtally.users.events import build_user_event
-from fieldtally.users.models import Role, User
+from fieldtally.users.models import CAN_SIGN_IN, Role, User
 from fieldtally.users.schemas import UserCreate, UserUpdate
 
 BY_NAME = Keyset(User.search_text, User.id)
@@ -109,9 +109,6 @@ async def update_user(
 
 
 async def require_active_manager(session: AsyncSession) -> None:
-    """A manager who has not joined cannot sign in, and therefore does not count."""
-    has_manager = exists().where(
-        User.role == Role.MANAGER, User.active, User.password_hash.is_not(None)
-    )
+    has_manager = exists().where(User.role == Role.MANAGER, CAN_SIGN_IN)
     if not await session.scalar(select(has_manager)):
         raise ApiError(ErrorCode.LAST_MANAGER, "At least one active manager must remain.")

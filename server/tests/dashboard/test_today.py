@@ -5,6 +5,7 @@ import pytest
 from fieldtally.quotations.models import QuotationOutcome
 from tests.dashboard.factories import NOW, insert_quotation
 from tests.entries.factories import create_entry
+from tests.organization.factories import create_organization
 from tests.support.responses import get_field_errors, list_item_values
 from tests.users.factories import create_user
 
@@ -17,6 +18,14 @@ async def test_unknown_time_zone_is_refused(manager_client, time_zone):
     response = await manager_client.get("/dashboard", params={"timeZone": time_zone})
 
     assert get_field_errors(response) == {"timeZone": "invalid"}
+
+
+async def test_time_zone_defaults_to_that_of_the_organization(manager_client, session):
+    await create_organization(session, time_zone="Asia/Tokyo")
+
+    response = await manager_client.get("/dashboard")
+
+    assert response.json()["period"]["startAt"].endswith("T15:00:00Z")
 
 
 async def test_new_organization_has_no_activity(get_dashboard, manager):
@@ -35,6 +44,14 @@ async def test_inactive_member_adds_only_entries(get_dashboard, session, salespe
     today = (await get_dashboard())["today"]
 
     assert (today["entryCount"], today["activeMemberCount"]) == (3, 2)
+
+
+async def test_invited_member_is_not_counted_before_joining(get_dashboard, session):
+    await create_user(session, password_hash=None)
+
+    today = (await get_dashboard())["today"]
+
+    assert (today["activeMemberCount"], len(today["membersWithoutEntries"])) == (1, 1)
 
 
 async def test_active_members_without_an_entry_today_are_listed_by_name(

@@ -85,6 +85,18 @@ async def test_active_managers_receive_the_notice_of_an_inactive_salesperson(
     assert [notice["X-Envelope-To"] for notice in inbox.messages[1:]] == ["maya@team.example"]
 
 
+async def test_invited_manager_receives_no_notice_before_joining(
+    anonymous_client, link, inbox, session, salesperson
+):
+    invitee = await create_user(session, role=Role.MANAGER, password_hash=None)
+    salesperson.active = False
+    await session.commit()
+
+    await anonymous_client.post(link, data=ACCEPTANCE)
+
+    assert inbox.list_messages(invitee.email) == []
+
+
 async def test_decision_stands_while_smtp_is_down(
     salesperson_client, anonymous_client, sent_path, link, inbox
 ):

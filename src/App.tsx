@@ -17,9 +17,17 @@ export function App({ platform }: { platform: Platform }) {
   const [services] = useState(() => createServices(platform));
   const theme = useStore(services.preferencesStore, state => state.theme);
 
+  // Not `setEventListener`, which stops listening when a session closes.
+  useEffect(
+    () =>
+      platform.connectivity.subscribe(isOnline =>
+        onlineManager.setOnline(isOnline),
+      ),
+    [platform],
+  );
+
   useEffect(() => {
     const { sessionManager } = services;
-    onlineManager.setEventListener(platform.connectivity.subscribe);
     sessionManager.restoreSession().then(platform.splashScreen.hide);
     return sessionManager.suspendSession;
   }, [platform, services]);

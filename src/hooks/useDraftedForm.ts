@@ -1,9 +1,10 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import type Joi from 'joi';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
+  type Path,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
@@ -14,10 +15,13 @@ import { usePlatform } from 'src/platform';
 import { useCurrentUser } from './services';
 
 interface DraftedFormOptions<Values> {
-  /** Identifies the form and its record, such as `entry.new`. */
+  /** Identifies the form and its record, such as `product.new`. */
   formKey: string;
   schema: Joi.ObjectSchema<Values>;
-  /** Must be JSON: dates are ISO strings, and absent values are `null`. */
+  /**
+   * Must be JSON: dates are ISO strings, and absent values are `null`. When it
+   * changes, the fields that the user has not edited follow.
+   */
   initialValues: Values;
 }
 
@@ -29,6 +33,10 @@ export interface DraftedForm<Values extends FieldValues> {
   removeDraft(): void;
   /** Returns to `initialValues`. */
   discardDraft(): void;
+}
+
+function isEqualJson(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
 }
 
 /** A form whose values survive leaving the screen and restarting the app. */
@@ -43,7 +51,7 @@ export function useDraftedForm<Values extends FieldValues>({
     createFormDraft<Values>(storage, userId, formKey),
   );
   const [restoredValues, setRestoredValues] = useState(draft.readValues);
-  const [initialJson] = useState(() => JSON.stringify(initialValues));
+  const baseline = useRef(initialValues);
   const form = useForm<Values>({
     defaultValues: (restoredValues ?? initialValues) as DefaultValues<Values>,
     resolver: joiResolver(schema),
@@ -52,14 +60,28 @@ export function useDraftedForm<Values extends FieldValues>({
   useEffect(() => {
     const subscription = form.watch(() => {
       const values = form.getValues();
-      if (JSON.stringify(values) === initialJson) {
+      if (isEqualJson(values, baseline.current)) {
         draft.removeValues();
       } else {
         draft.writeValues(values);
       }
     });
     return subscription.unsubscribe;
-  }, [form, draft, initialJson]);
+  }, [form, draft]);
+
+  // A form opens on the cached record, so a save could revert a newer change.
+  useEffect(() => {
+    const previousValues = baseline.current;
+    baseline.current = initialValues;
+    for (const name of Object.keys(initialValues) as Path<Values>[]) {
+      if (
+        !isEqualJson(initialValues[name], previousValues[name]) &&
+        isEqualJson(form.getValues(name), previousValues[name])
+      ) {
+        form.setValue(name, initialValues[name]);
+      }
+    }
+  }, [form, initialValues]);
 
   return {
     form,

@@ -34,8 +34,9 @@ export function useResourceList<
   const { client, queryClient } = useSession();
   const isOnline = useIsOnline();
   const isSearch = 'searchText' in filters && Boolean(filters.searchText);
+  const queryKey = getListKey(resource.name, filters, mode);
   const query = useInfiniteQuery({
-    queryKey: getListKey(resource.name, filters, mode),
+    queryKey,
     queryFn: ({ pageParam }) =>
       mode === 'complete'
         ? fetchAllPages(client, resource, filters)
@@ -65,9 +66,13 @@ export function useResourceList<
     isOffline: !isOnline,
     hasMore,
     isLoadingMore: query.isFetchingNextPage,
-    loadMore() {
+    async loadMore() {
       if (hasMore && !query.isFetchingNextPage) {
-        query.fetchNextPage();
+        // A running refetch is awaited; cancelling it would lose its changes.
+        if (queryClient.isFetching({ queryKey, exact: true }) > 0) {
+          await query.refetch({ cancelRefetch: false });
+        }
+        await query.fetchNextPage({ cancelRefetch: false });
       }
     },
     async refresh() {

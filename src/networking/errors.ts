@@ -42,16 +42,18 @@ export function hasErrorCode(
 
 /** True when the same request can succeed later without any change. */
 export function isRetryableError(error: unknown): boolean {
-  return hasErrorCode(
-    error,
-    'offline',
-    'network',
-    'timeout',
-    'unauthenticated',
-    'disabled',
-    'rate_limited',
-    'unavailable',
-    'storage_unavailable',
-    'internal_error',
+  // A gateway can answer with JSON whose `code` the API does not have.
+  const status = error instanceof ApiError ? error.status ?? 0 : 0;
+  return (
+    status === 429 ||
+    status >= 500 ||
+    hasErrorCode(
+      error,
+      'offline',
+      'network',
+      'timeout',
+      'unauthenticated',
+      'disabled',
+    )
   );
 }

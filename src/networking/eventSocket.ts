@@ -83,6 +83,11 @@ export function createEventSocket(options: EventSocketOptions): EventSocket {
     scheduleStep(scheduleReconnect, RESPONSE_TIMEOUT_MS);
 
     connection.onopen = async () => {
+      // Android ignores `close` while a socket is still connecting.
+      if (!isCurrent()) {
+        connection.close();
+        return;
+      }
       try {
         const accessToken = await options.getAccessToken();
         connection.send(JSON.stringify({ accessToken }));

@@ -6,6 +6,7 @@ import type { KeyValueStorage } from 'src/platform';
 import { getVisibleRecord } from './mergeWrites';
 import { createOutbox, type Outbox, type QueuedWrite } from './outbox';
 import { readCachedRecords, removeRecord, storeRecord } from './recordCache';
+import { isPrefetchedKey } from './recordQueries';
 import type { Refetcher } from './refetcher';
 import type { Identified, Resource } from './resource';
 
@@ -39,12 +40,18 @@ export function createCollection<
   resource: Resource<Item, Filters>,
   writer: RecordWriter<Item>,
 ): Collection<Item, Filters> {
-  /** A response that predates the write would hide it again. */
-  function cancelOutdatedReads(): Promise<void> {
-    return queryClient.cancelQueries({
-      queryKey: [resource.name],
-      type: 'active',
-    });
+  /** A response that predates a write would revert it, so reads start again. */
+  async function applyWrite(updateCache: () => void): Promise<void> {
+    const queryKey = [resource.name];
+    const prefetches = queryClient
+      .getQueryCache()
+      .findAll({ queryKey, fetchStatus: 'fetching' })
+      .filter(query => isPrefetchedKey(query.queryKey));
+    await queryClient.cancelQueries({ queryKey });
+    updateCache();
+    refetcher.scheduleRefetch(resource.name);
+    // The refetcher covers only observed queries. A failure stays in the query.
+    prefetches.forEach(query => query.fetch().catch(() => {}));
   }
 
   async function sendWrite({
@@ -53,14 +60,13 @@ export function createCollection<
   }: QueuedWrite<Item>): Promise<void> {
     if (operation === 'put') {
       const savedRecord = await writer.putRecord(record);
-      await cancelOutdatedReads();
-      storeRecord(queryClient, resource, savedRecord);
+      await applyWrite(() => storeRecord(queryClient, resource, savedRecord));
     } else {
       await writer.deleteRecord?.(record.id);
-      await cancelOutdatedReads();
-      removeRecord(queryClient, resource.name, record.id);
+      await applyWrite(() =>
+        removeRecord(queryClient, resource.name, record.id),
+      );
     }
-    refetcher.scheduleRefetch(resource.name);
   }
 
   const storageKey = `outbox.${resource.name}.${userId}`;

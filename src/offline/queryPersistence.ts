@@ -9,7 +9,12 @@ import {
 import type { KeyValueStorage, Unsubscribe } from 'src/platform';
 import { STORAGE_FORMAT_VERSION } from 'src/store/persistedStore';
 
-import type { ListData } from './recordQueries';
+import {
+  isListKey,
+  isPrefetchedKey,
+  isRecordKey,
+  type ListData,
+} from './recordQueries';
 
 const STORAGE_KEY = 'queryCache';
 const MAX_LIST_COUNT = 30;
@@ -32,10 +37,9 @@ function trimQuery(query: StoredQuery): StoredQuery {
     ...query,
     state: {
       ...query.state,
-      data:
-        query.queryKey[1] === 'list'
-          ? trimPages(data as ListData<unknown>)
-          : data,
+      data: isListKey(query.queryKey)
+        ? trimPages(data as ListData<unknown>)
+        : data,
       status: 'success',
       error: null,
       fetchFailureReason: null,
@@ -45,7 +49,7 @@ function trimQuery(query: StoredQuery): StoredQuery {
 
 /** Prefetched lists and singletons such as `['organization']` always stay. */
 function isPinned({ queryKey }: StoredQuery): boolean {
-  return queryKey.length === 1 || queryKey[3] === 'prefetched';
+  return queryKey.length === 1 || isPrefetchedKey(queryKey);
 }
 
 function serializeBoundedCache(cache: PersistedClient): string {
@@ -53,8 +57,8 @@ function serializeBoundedCache(cache: PersistedClient): string {
   const newestFirst = queries
     .filter(query => !isPinned(query))
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  const records = newestFirst.filter(query => query.queryKey[1] === 'record');
-  const lists = newestFirst.filter(query => query.queryKey[1] !== 'record');
+  const records = newestFirst.filter(query => isRecordKey(query.queryKey));
+  const lists = newestFirst.filter(query => !isRecordKey(query.queryKey));
   const keptQueries = [
     ...queries.filter(isPinned),
     ...lists.slice(0, MAX_LIST_COUNT),

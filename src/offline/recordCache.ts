@@ -2,12 +2,13 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Page } from 'src/networking/types';
 
-import { getRecordKey, type ListData, type ListKey } from './recordQueries';
+import {
+  getRecordKey,
+  isListKey,
+  type ListData,
+  type ListKey,
+} from './recordQueries';
 import type { Identified, Resource } from './resource';
-
-function isListKey(queryKey: readonly unknown[]): boolean {
-  return queryKey[1] === 'list';
-}
 
 export function getListItems<Item>(
   data: { pages: Page<Item>[] } | undefined,

@@ -1,4 +1,8 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryClient,
+  QueryKey,
+} from '@tanstack/react-query';
 
 import type { ApiClient } from 'src/networking/transport';
 import type { Page } from 'src/networking/types';
@@ -6,8 +10,11 @@ import type { Page } from 'src/networking/types';
 import type { Identified, Resource } from './resource';
 
 const MAX_PAGE_SIZE = 500;
-const MAX_PREFETCHED_RECORD_COUNT = 3_000;
-const PREFETCH_STALE_TIME_MS = 15 * 60_000;
+
+export interface QueryContext {
+  client: ApiClient;
+  queryClient: QueryClient;
+}
 
 /** Every list query holds this shape, so one routine can update them all. */
 export type ListData<Item> = InfiniteData<Page<Item>, string | undefined>;
@@ -26,6 +33,18 @@ export function getListKey<Filters>(
   mode: ListMode,
 ): ListKey<Filters> {
   return [resourceName, 'list', filters, mode];
+}
+
+export function isListKey(queryKey: QueryKey): boolean {
+  return queryKey[1] === 'list';
+}
+
+export function isPrefetchedKey(queryKey: QueryKey): boolean {
+  return queryKey[3] === 'prefetched';
+}
+
+export function isRecordKey(queryKey: QueryKey): boolean {
+  return queryKey[1] === 'record';
 }
 
 export function getRecordKey(
@@ -53,32 +72,4 @@ export async function fetchAllPages<
     cursor = page.nextCursor ?? undefined;
   } while (cursor && items.length < maxRecordCount);
   return { items, nextCursor: null };
-}
-
-/** Keeps a list of `resource` on the phone. A fresh copy is not refetched. */
-export function prefetchList<Item extends Identified, Filters extends object>(
-  { client, queryClient }: { client: ApiClient; queryClient: QueryClient },
-  resource: Resource<Item, Filters>,
-  filters: Filters,
-): Promise<void> {
-  return queryClient.prefetchQuery({
-    // The key omits `startAt`, which moves, so a new copy replaces the old.
-    queryKey: getListKey(
-      resource.name,
-      { ...filters, startAt: undefined },
-      'prefetched',
-    ),
-    queryFn: async (): Promise<ListData<Item>> => ({
-      pages: [
-        await fetchAllPages(
-          client,
-          resource,
-          filters,
-          MAX_PREFETCHED_RECORD_COUNT,
-        ),
-      ],
-      pageParams: [undefined],
-    }),
-    staleTime: PREFETCH_STALE_TIME_MS,
-  });
 }

@@ -9,15 +9,10 @@ import {
   type CatalogChanges,
   fetchCatalogChanges,
 } from 'src/networking/products';
-import type { ApiClient } from 'src/networking/transport';
 import type { Unsubscribe } from 'src/platform';
 
 import { applyChanges, type Catalog, EMPTY_CATALOG } from './catalog';
-
-interface QueryContext {
-  client: ApiClient;
-  queryClient: QueryClient;
-}
+import type { QueryContext } from './recordQueries';
 
 export const CATALOG_KEY = ['catalog'];
 

@@ -79,3 +79,11 @@ it('keeps a socket that answers the heartbeat', () => {
 
   expect(sockets).toHaveLength(1);
 });
+
+it('does not authenticate a socket that opens after it was closed', async () => {
+  liveUpdates.stopUpdates();
+
+  await sockets[0].onopen();
+
+  expect(sockets[0].send).not.toHaveBeenCalled();
+});

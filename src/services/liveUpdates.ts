@@ -17,7 +17,7 @@ const QUERY_ROOTS: Record<string, readonly [string, ...string[]]> = {
   locker: ['locker'],
   share: ['shares'],
   organization: ['organization', 'dashboard'],
-  product: ['catalog', 'dashboard'],
+  product: ['catalog', 'stakeholders', 'dashboard'],
   quote: ['quotations', 'dashboard'],
   stakeholder: ['stakeholders', 'feedback', 'dashboard'],
   user: ['users', 'dashboard'],

@@ -1,3 +1,5 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import { ApiError } from 'src/networking/errors';
 
 import { createLocationSharing } from './locationSharing';
@@ -6,12 +8,15 @@ const FIX = { lat: 59.33, lng: 18.07, at: '2027-01-10T09:00:00.000Z' };
 const MINUTE_MS = 60_000;
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  onlineManager.setOnline(true);
+});
 
 function createSharing(permission) {
   const location = {
     getPermission: jest.fn().mockResolvedValue(permission),
-    getFix: async () => FIX,
+    getFix: jest.fn().mockResolvedValue(FIX),
   };
   const storage = { getItem: () => null, setItem() {}, removeItem() {} };
   const sendRequest = jest.fn();
@@ -44,6 +49,15 @@ it.each([
   await syncLocation();
 
   expect(listMethods()).toEqual(expectedMethods);
+});
+
+it('requests no fix while it cannot be reported', async () => {
+  const { location, syncLocation } = createSharing('granted');
+  onlineManager.setOnline(false);
+
+  await syncLocation();
+
+  expect(location.getFix).not.toHaveBeenCalled();
 });
 
 it('sends nothing without permission', async () => {

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import { deleteLastLocation, putLastLocation } from 'src/networking/account';
@@ -26,7 +27,10 @@ export function createLocationSharing(
   async function reportLocationIfDue(): Promise<void> {
     const { lastReportedAt } = store.getState();
     store.setState({ hasSharedLocation: true });
-    if (Math.abs(Date.now() - (lastReportedAt ?? 0)) < REPORT_INTERVAL_MS) {
+    const isDue =
+      Math.abs(Date.now() - (lastReportedAt ?? 0)) >= REPORT_INTERVAL_MS;
+    // Offline, every check would use the GPS for a fix that cannot be sent.
+    if (!isDue || !onlineManager.isOnline()) {
       return;
     }
     const fix = await location.getFix();

@@ -1,8 +1,7 @@
-import type { QueryClient } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 
-import type { ApiClient } from 'src/networking/transport';
-import { prefetchList } from 'src/offline/recordQueries';
+import { prefetchList } from 'src/offline/prefetchList';
+import type { QueryContext } from 'src/offline/recordQueries';
 import { entryResource } from 'src/offline/resources/entries';
 import { feedbackResource } from 'src/offline/resources/feedback';
 import { lockerResource } from 'src/offline/resources/locker';
@@ -12,7 +11,7 @@ const OFFLINE_DAY_COUNT = 90;
 
 /** Loads what the user needs offline, whether or not a screen has shown it. */
 export async function prefetchOfflineData(
-  context: { client: ApiClient; queryClient: QueryClient },
+  context: QueryContext,
   userId: string,
 ): Promise<void> {
   const ownRecentRecords = {

@@ -1,33 +1,14 @@
-import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
-import { createPhone } from 'dev/testing/createPhone';
 import { buildEntry, buildUser } from 'dev/testing/factories';
+import { startSession } from 'dev/testing/startSession';
 import { fetchEntryPage } from 'src/networking/entries';
 
-import { createServices } from './index';
-
 const user = buildUser();
-let sessionManager;
-
-afterEach(() => sessionManager.suspendSession());
-
-async function startSession() {
-  const { api, device } = await createPhone(user);
-  onlineManager.setEventListener(device.platform.connectivity.subscribe);
-  sessionManager = createServices(device.platform).sessionManager;
-  await sessionManager.restoreSession();
-  await waitFor(() => expect(api.sockets.connectedCount).toBe(1));
-  return { api, device, session: sessionManager.store.getState().session };
-}
-
-function getAccount() {
-  return sessionManager.accountStore.getState();
-}
 
 describe('access tokens', () => {
   it('refreshes once for five concurrent 401 responses', async () => {
-    const { api, session } = await startSession();
+    const { api, session } = await startSession(user);
     const previousCount = api.getRequests('POST /auth/refresh').length;
     api.expireAccessTokens();
 
@@ -41,7 +22,7 @@ describe('access tokens', () => {
   });
 
   it('stays signed in when the refresh response is lost', async () => {
-    const { api, session } = await startSession();
+    const { api, session } = await startSession(user);
     api.expireAccessTokens();
     api.loseNextResponse('POST /auth/refresh');
     await fetchEntryPage(session.client, {}).catch(() => {});
@@ -52,35 +33,40 @@ describe('access tokens', () => {
   });
 
   it('stays signed in after a 403 that is not a deactivation', async () => {
-    const { api, session } = await startSession();
+    const { api, session, sessionManager } = await startSession(user);
     api.forceError('GET /entries', 403, 'forbidden');
 
     await fetchEntryPage(session.client, {}).catch(() => {});
 
-    expect(getAccount().user.id).toBe(user.id);
+    expect(sessionManager.accountStore.getState().user.id).toBe(user.id);
   });
 
   it('signs out when the refresh is refused', async () => {
-    const { api, session } = await startSession();
+    const { api, session, sessionManager } = await startSession(user);
     api.revokeSessions();
 
     await fetchEntryPage(session.client, {}).catch(() => {});
 
-    expect(getAccount()).toEqual({ user: null, endReason: 'unauthenticated' });
+    expect(sessionManager.accountStore.getState()).toEqual({
+      user: null,
+      endReason: 'unauthenticated',
+    });
   });
 
   it('signs out a deactivated user when the socket closes', async () => {
-    const { api } = await startSession();
+    const { api, sessionManager } = await startSession(user);
 
     api.deactivateUser(user);
 
-    await waitFor(() => expect(getAccount().endReason).toBe('disabled'));
+    await waitFor(() =>
+      expect(sessionManager.accountStore.getState().endReason).toBe('disabled'),
+    );
   });
 });
 
 describe('signing out', () => {
   async function signOutWithQueuedEntry() {
-    const phone = await startSession();
+    const phone = await startSession(user);
     const stopFailing = phone.api.forceError(
       'PUT /entries/{id}',
       503,
@@ -89,19 +75,19 @@ describe('signing out', () => {
     const { outbox } = phone.session.collections.entries;
     outbox.enqueueWrite('put', buildEntry(user));
     await outbox.flushWrites();
-    await sessionManager.signOut();
+    await phone.sessionManager.signOut();
     stopFailing();
     return phone;
   }
 
-  async function signInAndFlush(api, nextUser) {
+  async function signInAndFlush({ api, sessionManager }, nextUser) {
     await sessionManager.signIn(api.createSession(nextUser));
     const { collections } = sessionManager.store.getState().session;
     await collections.entries.outbox.flushWrites();
   }
 
   it('removes the refresh token from the keychain', async () => {
-    const { device } = await startSession();
+    const { device, sessionManager } = await startSession(user);
 
     await sessionManager.signOut();
 
@@ -109,7 +95,7 @@ describe('signing out', () => {
   });
 
   it('erases the cached lists', async () => {
-    const { device } = await startSession();
+    const { device, sessionManager } = await startSession(user);
     await waitFor(() =>
       expect(device.storedValues.has('queryCache')).toBe(true),
     );
@@ -120,30 +106,30 @@ describe('signing out', () => {
   });
 
   it('sends queued writes when the same user returns', async () => {
-    const { api } = await signOutWithQueuedEntry();
+    const phone = await signOutWithQueuedEntry();
 
-    await signInAndFlush(api, user);
+    await signInAndFlush(phone, user);
 
-    expect(api.records.entries.list()).toHaveLength(1);
+    expect(phone.api.records.entries.list()).toHaveLength(1);
   });
 
   it("sends none of the first user's writes for another user", async () => {
-    const { api } = await signOutWithQueuedEntry();
+    const phone = await signOutWithQueuedEntry();
 
-    await signInAndFlush(api, buildUser({ name: 'Lena Fischer' }));
+    await signInAndFlush(phone, buildUser({ name: 'Lena Fischer' }));
 
-    expect(api.records.entries.list()).toEqual([]);
+    expect(phone.api.records.entries.list()).toEqual([]);
   });
 });
 
 it('gives crash reports the id of the signed-in user', async () => {
-  const { device } = await startSession();
+  const { device } = await startSession(user);
 
   expect(device.crashReportUserId).toBe(user.id);
 });
 
 it('closes the socket in the background', async () => {
-  const { api, device } = await startSession();
+  const { api, device } = await startSession(user);
 
   device.setAppState('background');
 

@@ -50,6 +50,8 @@ export interface Session {
   locationSharing: LocationSharing;
   /** Starts syncing whenever the app is online and in the foreground. */
   startSync(): void;
+  /** Discards every cached record and loads the needed ones again. */
+  reloadRecords(): void;
   closeSession(): void;
 }
 
@@ -151,6 +153,10 @@ export async function openSession({
         subscribeToActivity(handleActivity),
         observeReferenceData({ client, queryClient }),
       ];
+    },
+    reloadRecords() {
+      queryClient.resetQueries();
+      exchangeOfflineData();
     },
     closeSession() {
       isClosed = true;

@@ -40,11 +40,14 @@ export function createSessionManager(
     session: null,
   }));
 
-  /** An unchanged user keeps its reference, so no screen renders again. */
   function updateUser(user: User): void {
-    accountStore.setState(state => ({
-      user: replaceEqualDeep(state.user, user),
-    }));
+    const previousUser = accountStore.getState().user;
+    // An unchanged user keeps its reference, so no screen renders again.
+    accountStore.setState({ user: replaceEqualDeep(previousUser, user) });
+    // The role decides which records the user may see.
+    if (user.role !== previousUser?.role) {
+      store.getState().session?.reloadRecords();
+    }
   }
 
   async function startSession(credentials: Credentials): Promise<void> {

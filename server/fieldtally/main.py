@@ -1,5 +1,6 @@
 """The API: `uvicorn --factory fieldtally.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -66,6 +67,8 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         open_resources(settings) as app.state.resources,
         open_event_hub(settings.database_url) as app.state.event_hub,
     ):
+        # A full collection would scan the imported modules' objects, and pause for over 100 ms.
+        gc.freeze()
         yield
 
 

@@ -4,11 +4,11 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Any, Generic, TypeVar
+from typing import Any, Generic, Self, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select, tuple_
+from sqlalchemy import ColumnElement, FromClause, Select, SQLColumnExpression, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -16,7 +16,9 @@ from fieldtally.core.errors import FieldErrorCode, InvalidFieldsError
 from fieldtally.core.schemas import Instant, RawText, Schema, SearchText
 from fieldtally.core.search import Searchable, build_search_condition
 
-SEARCH_WINDOW_ROW_COUNT = 2000
+SEARCH_WINDOW_ROW_COUNT = 1000
+EXTENDED_WINDOW_ROW_COUNT = 15_000
+MIN_DENSE_MATCH_COUNT = 3
 
 CURSOR_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     datetime: TypeAdapter(tuple[Instant, UUID]),
@@ -40,6 +42,11 @@ class Page(Schema, Generic[ItemT]):
 
     items: list[ItemT]
     next_cursor: str | None
+
+    @classmethod
+    def model_validate(cls, obj: Any, **options: Any) -> Self:
+        """Read attributes by name only: trying each camelCase alias first doubles the time."""
+        return super().model_validate(obj, by_alias=False, by_name=True, **options)
 
 
 @dataclass(frozen=True)
@@ -86,6 +93,7 @@ async def fetch_page(
     query: PageQuery,
 ) -> RecordPage[ItemT]:
     """Apply the search, cursor and limit of `query` to the filtered, unordered `statement`."""
+    is_filtered = statement.whereclause is not None
     if query.cursor:
         statement = statement.where(keyset.build_cursor_condition(query.cursor))
 
@@ -93,7 +101,7 @@ async def fetch_page(
     row_count = query.limit + 1
     if query.search_text:
         records = await fetch_matches(
-            session, statement, keyset, model, query.search_text, row_count
+            session, statement, keyset, model, query.search_text, row_count, is_filtered=is_filtered
         )
     else:
         records = (await session.scalars(keyset.apply_order(statement).limit(row_count))).all()
@@ -110,6 +118,8 @@ async def fetch_matches(
     model: type[Searchable],
     search_text: str,
     row_count: int,
+    *,
+    is_filtered: bool,
 ) -> Sequence[ItemT]:
     """Return the first `row_count` rows of `statement` that match `search_text`.
 
@@ -117,31 +127,34 @@ async def fetch_matches(
     its start. So a bounded window is scanned first, which fills the page for a common term,
     and any other term is resolved by the search indexes before sorting.
     """
-    keys = statement.with_only_columns(keyset.column.label("position"), keyset.id_column)
+    keys = (keyset.column.label("position"), keyset.id_column)
 
-    async def fetch_records(candidates: Select[Any, UUID]) -> Sequence[ItemT]:
-        position, record_id = candidates.selected_columns
+    async def fetch_records(
+        candidates: FromClause, *conditions: ColumnElement[bool]
+    ) -> Sequence[ItemT]:
+        position, record_id = candidates.c.position, candidates.c.id
         first_ids = (
-            candidates.with_only_columns(record_id)
+            select(record_id)
+            .where(*conditions)
             .order_by(*keyset.build_ordering(position, record_id))
             .limit(row_count)
         )
         page = keyset.apply_order(statement.where(keyset.id_column.in_(first_ids)))
         return (await session.scalars(page)).all()
 
-    window = (
-        keys.add_columns(model.search_text.label("text"))
-        .order_by(*keyset.build_ordering(keyset.column, keyset.id_column))
-        .limit(SEARCH_WINDOW_ROW_COUNT)
-        .subquery()
-    )
-    records = await fetch_records(
-        select(window.c.position, window.c.id).where(
-            build_search_condition(window.c.text, search_text)
-        )
-    )
+    async def scan_window(window_row_count: int) -> Sequence[ItemT]:
+        rows = statement.with_only_columns(*keys, model.search_text.label("text"))
+        ordering = keyset.build_ordering(keyset.column, keyset.id_column)
+        window = rows.order_by(*ordering).limit(window_row_count).subquery()
+        return await fetch_records(window, build_search_condition(window.c.text, search_text))
+
+    records = await scan_window(SEARCH_WINDOW_ROW_COUNT)
+    # The indexes visit every match, which is slower than to read on while matches are this dense.
+    # That holds only without a filter, when consecutive rows share their pages.
+    if not is_filtered and MIN_DENSE_MATCH_COUNT <= len(records) < row_count:
+        records = await scan_window(EXTENDED_WINDOW_ROW_COUNT)
     if len(records) == row_count:
         return records
 
-    matches = keys.where(model.build_match_condition(search_text)).cte().prefix_with("MATERIALIZED")
-    return await fetch_records(select(matches.c.position, matches.c.id))
+    matches = statement.with_only_columns(*keys).where(model.build_match_condition(search_text))
+    return await fetch_records(matches.cte().prefix_with("MATERIALIZED"))

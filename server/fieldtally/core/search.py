@@ -65,10 +65,10 @@ def build_search_grams(text: str) -> list[int]:
     return sorted({hash_gram(*gram) for gram in grams if SPACE not in gram})
 
 
-def create_gin_index(table_name: str, column_name: str, **options: Any) -> Index:
+def create_gin_index(table_name: str, *column_names: str, **options: Any) -> Index:
     return Index(
-        f"ix_{table_name}_{column_name}",
-        column_name,
+        "_".join(["ix", table_name, *column_names]),
+        *column_names,
         postgresql_using="gin",
         # Every search scans the pending list, so keep it short (kilobytes).
         postgresql_with={"gin_pending_list_limit": 256},
@@ -76,10 +76,14 @@ def create_gin_index(table_name: str, column_name: str, **options: Any) -> Index
     )
 
 
-def create_search_index(table_name: str) -> Index:
-    """Return the trigram index for the `__table_args__` of a large `Searchable` table."""
+def create_search_index(table_name: str, *filter_columns: str) -> Index:
+    """Return the trigram index for the `__table_args__` of a large `Searchable` table.
+
+    A search with a condition on one of `filter_columns` visits only the matches that pass it.
+    """
+    operator_classes = {"search_text": "gin_trgm_ops"}
     return create_gin_index(
-        table_name, "search_text", postgresql_ops={"search_text": "gin_trgm_ops"}
+        table_name, *filter_columns, "search_text", postgresql_ops=operator_classes
     )
 
 

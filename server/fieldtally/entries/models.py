@@ -36,7 +36,7 @@ class Entry(GramSearchable, SyncedRecord):
             "follow_up_at",
             postgresql_where=HAS_OPEN_FOLLOW_UP,
         ),
-        create_search_index(__tablename__),
+        create_search_index(__tablename__, "owner_id"),
         create_gram_index(__tablename__),
         *create_customer_indexes("occurred_at"),
     )

@@ -67,7 +67,7 @@ class Feedback(GramSearchable, SyncedRecord):
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "product_id", "created_at", "id"),
-        create_search_index(__tablename__),
+        create_search_index(__tablename__, "owner_id"),
         create_gram_index(__tablename__),
         *create_customer_indexes("created_at"),
     )

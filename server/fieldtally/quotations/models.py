@@ -48,7 +48,7 @@ class Quotation(GramSearchable, SyncedRecord):
         Index(None, "outcome", "dated_at", "id"),
         Index(None, "expires_at", postgresql_where=text("outcome IN ('awaiting', 'opened')")),
         Index(None, "lease_expires_at", postgresql_where=text("lease_expires_at IS NOT NULL")),
-        create_search_index(__tablename__),
+        create_search_index(__tablename__, "owner_id"),
         create_gram_index(__tablename__),
         *create_customer_indexes("dated_at"),
     )

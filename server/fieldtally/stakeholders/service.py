@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import undefer
+from sqlalchemy.orm import raiseload, undefer
 
 from fieldtally.core.database import acquire_lock, flush_unique
 from fieldtally.core.errors import FieldErrorCode, InvalidFieldsError, NotFoundError
@@ -20,7 +20,9 @@ UNIQUE_FIELDS = {"uq_stakeholders_email": "email"}
 async def list_stakeholders(session: AsyncSession, *, query: PageQuery) -> RecordPage[Stakeholder]:
     return await fetch_page(
         session,
-        select(Stakeholder).options(undefer(Stakeholder.search_text)),
+        select(Stakeholder).options(
+            undefer(Stakeholder.search_text), raiseload(Stakeholder.assigned_products)
+        ),
         keyset=BY_NAME,
         model=Stakeholder,
         query=query,
@@ -75,6 +77,7 @@ async def write_values(
     stakeholder.assigned_products = list({*products, *deleted_products})
     session.add(stakeholder)
     await flush_unique(session, UNIQUE_FIELDS)
+    await session.refresh(stakeholder, ["products"])
 
 
 async def emit_stakeholder_event(

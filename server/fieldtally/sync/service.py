@@ -5,10 +5,11 @@ concurrently with the ones that followed them.
 """
 
 from datetime import datetime
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, select
+from sqlalchemy import Select, SQLColumnExpression, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,6 +21,19 @@ from fieldtally.sync.schemas import SyncedRecordFilters
 from fieldtally.users.models import User
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
+
+# Statements that every write runs are built once.
+TOMBSTONE = select(Tombstone.record_id).where(
+    Tombstone.record_id == bindparam("record_id"),
+    Tombstone.table_name == bindparam("table_name"),
+    Tombstone.owner_id == bindparam("owner_id"),
+)
+
+
+@cache
+def select_by_id(model: type[SyncedRecord]) -> Select[Any]:
+    statement = select(model).where(model.id == bindparam("record_id"))
+    return statement.execution_options(populate_existing=True)
 
 
 def select_visible(model: type[RecordT], user: User) -> Select[RecordT]:
@@ -64,7 +78,8 @@ async def lock_record(
     The lock is advisory, because a row lock cannot cover a record that does not exist yet.
     """
     await acquire_lock(session, f"{model.__tablename__}:{record_id}")
-    return await session.get(model, record_id, populate_existing=True)
+    record: RecordT | None = await session.scalar(select_by_id(model), {"record_id": record_id})
+    return record
 
 
 async def lock_owned(
@@ -94,7 +109,8 @@ async def prepare_put(
     """
     record = await lock_owned(session, model, user=user, record_id=record_id)
     if record is None:
-        if await session.get(Tombstone, (record_id, model.__tablename__, user.id)) is not None:
+        key = {"record_id": record_id, "table_name": model.__tablename__, "owner_id": user.id}
+        if await session.scalar(TOMBSTONE, key) is not None:
             raise ApiError(ErrorCode.DELETED, f"{model.__name__} {record_id} was deleted.")
         record = model(id=record_id, owner_id=user.id, owner_name=user.name, revision=revision or 0)
         return record, True

@@ -121,6 +121,21 @@ async def test_search_uses_the_edited_text(salesperson_client, salesperson, sess
     assert await list_notes(salesperson_client, searchText=search_text) == ["signed"]
 
 
+@pytest.mark.parametrize("extended_row_count", [4, 100])
+async def test_dense_search_continues_past_the_window(
+    manager_client, salesperson, session, monkeypatch, extended_row_count
+):
+    monkeypatch.setattr(pagination, "SEARCH_WINDOW_ROW_COUNT", 3)
+    monkeypatch.setattr(pagination, "EXTENDED_WINDOW_ROW_COUNT", extended_row_count)
+    for day in range(1, 8):
+        notes = "other" if day in (3, 4) else f"match {day}"
+        await create_entry(session, salesperson, notes=notes, occurred_at=build_instant(day))
+
+    pages = await list_all_pages(manager_client, "/entries", "notes", searchText="match", limit=4)
+
+    assert pages == [["match 7", "match 6", "match 5", "match 2"], ["match 1"]]
+
+
 async def test_search_pages_continue_past_the_window(
     salesperson_client, salesperson, session, monkeypatch
 ):

@@ -11,8 +11,6 @@ from fieldtally.mail.dependencies import DELIVER_MAIL
 
 router = APIRouter(prefix="/feedback", tags=["feedback"], responses=AUTHENTICATION_ERRORS)
 
-NOT_FOUND = declare_errors(ErrorCode.NOT_FOUND)
-
 
 @router.get("")
 async def list_feedback(
@@ -23,7 +21,7 @@ async def list_feedback(
     return schemas.FeedbackPage.model_validate(page)
 
 
-@router.get("/{id}", responses=NOT_FOUND)
+@router.get("/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def get_feedback(
     feedback_id: PathId, user: CurrentUser, session: DatabaseSession
 ) -> schemas.Feedback:
@@ -50,7 +48,7 @@ async def submit_feedback(
     return schemas.Feedback.model_validate(feedback)
 
 
-@router.patch("/{id}", responses=NOT_FOUND)
+@router.patch("/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def update_feedback(
     feedback_id: PathId,
     values: schemas.FeedbackUpdate,
@@ -61,7 +59,9 @@ async def update_feedback(
     return schemas.Feedback.model_validate(feedback)
 
 
-@router.post("/{id}/notify", dependencies=[DELIVER_MAIL], responses=NOT_FOUND)
+@router.post(
+    "/{id}/notify", dependencies=[DELIVER_MAIL], responses=declare_errors(ErrorCode.NOT_FOUND)
+)
 async def notify_stakeholders(
     feedback_id: PathId, _manager: CurrentManager, session: DatabaseSession, settings: AppSettings
 ) -> schemas.Feedback:

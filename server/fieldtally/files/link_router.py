@@ -5,13 +5,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldtally.core.resources import AppSettings, DatabaseSession
 from fieldtally.files.descriptions import describe_file, format_expiry, get_type_label
-from fieldtally.files.links import ClosedLink, ClosureReason, record_opening, resolve_link
+from fieldtally.files.links import (
+    PAGE_PREFIX,
+    ClosedLink,
+    ClosureReason,
+    record_opening,
+    resolve_link,
+)
 from fieldtally.files.responses import build_file_response, build_thumbnail_response
 from fieldtally.files.thumbnails import is_previewable
 from fieldtally.organization.service import get_organization
 from fieldtally.pages.responses import build_page_response
 
-router = APIRouter(prefix="/shared/{token}", include_in_schema=False)
+router = APIRouter(prefix=PAGE_PREFIX, include_in_schema=False)
 
 
 async def build_closed_page(session: AsyncSession, link: ClosedLink) -> Response:
@@ -22,7 +28,7 @@ async def build_closed_page(session: AsyncSession, link: ClosedLink) -> Response
     return build_page_response("files/templates/closed_link.html", context, status_code)
 
 
-@router.get("")
+@router.get("/{token}")
 async def show_shared_file(token: str, session: DatabaseSession) -> Response:
     """Changes nothing, because mail scanners fetch links before the recipient does."""
     link = await resolve_link(session, token)
@@ -43,7 +49,7 @@ async def show_shared_file(token: str, session: DatabaseSession) -> Response:
     return build_page_response("files/templates/shared_file.html", context)
 
 
-@router.get("/file")
+@router.get("/{token}/file")
 async def download_shared_file(
     token: str, session: DatabaseSession, settings: AppSettings, inline: bool = False
 ) -> Response:
@@ -55,7 +61,7 @@ async def download_shared_file(
     return await build_file_response(settings, link.stored_file, is_inline=is_inline)
 
 
-@router.get("/thumbnail")
+@router.get("/{token}/thumbnail")
 async def download_shared_thumbnail(
     token: str, session: DatabaseSession, settings: AppSettings
 ) -> Response:

@@ -1,7 +1,5 @@
-"""Expiring public links. Only the hash of a token is stored."""
+"""Expiring public links to files."""
 
-import hashlib
-import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
@@ -15,12 +13,13 @@ from fieldtally.core.settings import Settings
 from fieldtally.core.time import get_current_time
 from fieldtally.events.service import Event, emit_event
 from fieldtally.files.models import ShareLog, StoredFile, Visibility
+from fieldtally.pages.tokens import generate_link, hash_token
 from fieldtally.users.models import User
 
+PAGE_PREFIX = "/shared"
 LINK_LIFETIME = timedelta(days=7)
 # For this long after its expiry, a link's page still names the sender to ask for a new one.
 EXPIRED_LINK_RETENTION = timedelta(days=30)
-TOKEN_BYTES = 24
 
 
 class ClosureReason(StrEnum):
@@ -43,10 +42,6 @@ class ClosedLink:
     sender: User | None = None
 
 
-def hash_token(token: str) -> bytes:
-    return hashlib.sha256(token.encode()).digest()
-
-
 def build_share_event(share: ShareLog, action: Literal["created", "updated"]) -> Event:
     return Event(type=f"share.{action}", id=share.id, owner_id=share.shared_by)
 
@@ -61,13 +56,13 @@ async def create_link(
     recipient_email: str | None = None,
     message: str = "",
 ) -> tuple[ShareLog, str]:
-    """Return the log of a new link and its URL, which cannot be recovered later."""
-    token = secrets.token_hex(TOKEN_BYTES)
+    """Return the log of a new link and its URL."""
+    url, token_hash = generate_link(settings, PAGE_PREFIX)
     now = get_current_time()
     share = ShareLog(
         file_id=stored_file.id,
         shared_by=sender.id,
-        token_hash=hash_token(token),
+        token_hash=token_hash,
         recipient_email=recipient_email,
         title=title,
         message=message,
@@ -76,7 +71,7 @@ async def create_link(
     )
     session.add(share)
     await session.flush()
-    return share, f"{str(settings.public_url).rstrip('/')}/shared/{token}"
+    return share, url
 
 
 async def resolve_link(session: AsyncSession, token: str) -> OpenLink | ClosedLink:

@@ -10,7 +10,7 @@ from fieldtally.core.search import Searchable
 from fieldtally.core.time import get_current_time
 from fieldtally.files.formats import FileKind
 from fieldtally.mail.models import MailStatus, OutboxMessage
-from fieldtally.users.models import User
+from fieldtally.users.models import User, create_user_name_property
 
 
 class Visibility(StrEnum):
@@ -76,10 +76,7 @@ class ShareLog(Searchable, Base):
     opened_at: Mapped[datetime | None]
     revoked_at: Mapped[datetime | None]
 
-    shared_by_name: Mapped[str] = column_property(
-        select(User.name).where(User.id == shared_by).correlate_except(User).scalar_subquery(),
-        expire_on_flush=False,
-    )
+    shared_by_name: Mapped[str] = create_user_name_property(shared_by)
     mail_status: Mapped[MailStatus | None] = column_property(
         select(OutboxMessage.status)
         .where(OutboxMessage.reference_id == id)

@@ -1,30 +1,20 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Path, Request, status
+from fastapi import APIRouter, Request, status
 from fastapi.responses import FileResponse
 
 from fieldtally.auth.dependencies import AUTHENTICATION_ERRORS, CurrentUser
-from fieldtally.core.errors import ErrorCode, declare_errors
+from fieldtally.core.parameters import StorageId
 from fieldtally.core.resources import AppSettings, DatabaseSession
 from fieldtally.files import schemas, service
 from fieldtally.files.responses import FILE_RESPONSES, build_file_response, build_thumbnail_response
-from fieldtally.files.uploads import UPLOAD_REQUEST_BODY, receive_upload
+from fieldtally.files.uploads import UPLOAD_ERRORS, UPLOAD_REQUEST_BODY, receive_upload
 
 router = APIRouter(prefix="/files", tags=["files"], responses=AUTHENTICATION_ERRORS)
-
-StorageId = Annotated[UUID, Path(alias="storageId")]
 
 
 @router.post(
     "",
     status_code=status.HTTP_201_CREATED,
-    responses=declare_errors(
-        ErrorCode.EMPTY_FILE,
-        ErrorCode.UNSUPPORTED_FILE_TYPE,
-        ErrorCode.UNAVAILABLE,
-        ErrorCode.STORAGE_UNAVAILABLE,
-    ),
+    responses=UPLOAD_ERRORS,
     openapi_extra={"requestBody": UPLOAD_REQUEST_BODY},
 )
 async def upload_file(

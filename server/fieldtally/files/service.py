@@ -1,4 +1,4 @@
-"""The life cycle of a file: stored, attached to one record, and deleted.
+"""The lifecycle of a file: stored, attached to one record, and deleted.
 
 A row is committed before its content is written and deleted after its content is removed, so
 the worker finds through the table whatever a crash leaves in the storage directory.

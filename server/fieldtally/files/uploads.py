@@ -9,7 +9,7 @@ from starlette.datastructures import FormData, UploadFile
 from starlette.requests import ClientDisconnect
 
 from fieldtally.core.body_limit import set_body_limit
-from fieldtally.core.errors import FieldErrorCode, InvalidFieldsError
+from fieldtally.core.errors import ErrorCode, FieldErrorCode, InvalidFieldsError, declare_errors
 from fieldtally.core.settings import Settings
 from fieldtally.files.models import StoredFile
 from fieldtally.files.service import MAX_FILE_BYTES, measure_content, store_file
@@ -19,6 +19,14 @@ from fieldtally.users.models import User
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 MAX_FIELD_COUNT = 5
+
+# The `responses` of a route that stores an upload.
+UPLOAD_ERRORS = declare_errors(
+    ErrorCode.EMPTY_FILE,
+    ErrorCode.UNSUPPORTED_FILE_TYPE,
+    ErrorCode.UNAVAILABLE,
+    ErrorCode.STORAGE_UNAVAILABLE,
+)
 
 # The route reads its own body, so FastAPI cannot derive this from a parameter.
 UPLOAD_REQUEST_BODY = {

@@ -1,15 +1,15 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Text, select
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy import ARRAY, ForeignKey, Index, Text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from fieldtally.core.models import Base
 from fieldtally.core.search import Searchable, create_search_index
 from fieldtally.core.time import get_current_time
 from fieldtally.files.formats import FileKind
 from fieldtally.files.models import StoredFile
-from fieldtally.users.models import User
+from fieldtally.users.models import User, create_user_name_property
 
 
 class LockerFile(Searchable, Base):
@@ -30,10 +30,7 @@ class LockerFile(Searchable, Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     stored_file: Mapped[StoredFile] = relationship(lazy="joined", innerjoin=True)
-    owner_name: Mapped[str] = column_property(
-        select(User.name).where(User.id == owner_id).correlate_except(User).scalar_subquery(),
-        expire_on_flush=False,
-    )
+    owner_name: Mapped[str] = create_user_name_property(owner_id)
 
     @property
     def name(self) -> str:

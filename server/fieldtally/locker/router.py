@@ -1,26 +1,19 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Query, status
+from fastapi import APIRouter, Query, status
 
-from fieldtally.auth.dependencies import AUTHENTICATION_ERRORS, CurrentUser, get_current_user
+from fieldtally.auth.dependencies import AUTHENTICATION_ERRORS, CurrentUser
 from fieldtally.core.errors import ErrorCode, declare_errors
 from fieldtally.core.parameters import PathId
 from fieldtally.core.resources import AppSettings, DatabaseSession
 from fieldtally.locker import schemas, service
 
-router = APIRouter(
-    prefix="/locker-files",
-    tags=["locker"],
-    dependencies=[Depends(get_current_user)],
-    responses=AUTHENTICATION_ERRORS,
-)
-
-NOT_FOUND_ERROR = declare_errors(ErrorCode.NOT_FOUND)
+router = APIRouter(prefix="/locker-files", tags=["locker"], responses=AUTHENTICATION_ERRORS)
 
 
 @router.get("")
 async def list_locker_files(
-    query: Annotated[schemas.LockerFileQuery, Query()], session: DatabaseSession
+    query: Annotated[schemas.LockerFileQuery, Query()], _user: CurrentUser, session: DatabaseSession
 ) -> schemas.LockerFilePage:
     """List everyone's files, newest first. The search covers title and tags."""
     page = await service.list_locker_files(session, query=query)
@@ -40,13 +33,15 @@ async def create_locker_file(
     return schemas.LockerFile.model_validate(locker_file)
 
 
-@router.get("/{id}", responses=NOT_FOUND_ERROR)
-async def get_locker_file(file_id: PathId, session: DatabaseSession) -> schemas.LockerFile:
+@router.get("/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
+async def get_locker_file(
+    file_id: PathId, _user: CurrentUser, session: DatabaseSession
+) -> schemas.LockerFile:
     locker_file = await service.get_locker_file(session, file_id=file_id)
     return schemas.LockerFile.model_validate(locker_file)
 
 
-@router.put("/{id}", responses=NOT_FOUND_ERROR)
+@router.put("/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def update_locker_file(
     file_id: PathId, values: schemas.LockerFileUpdate, user: CurrentUser, session: DatabaseSession
 ) -> schemas.LockerFile:
@@ -57,7 +52,9 @@ async def update_locker_file(
     return schemas.LockerFile.model_validate(locker_file)
 
 
-@router.delete("/{id}", status_code=status.HTTP_204_NO_CONTENT, responses=NOT_FOUND_ERROR)
+@router.delete(
+    "/{id}", status_code=status.HTTP_204_NO_CONTENT, responses=declare_errors(ErrorCode.NOT_FOUND)
+)
 async def delete_locker_file(
     file_id: PathId, user: CurrentUser, session: DatabaseSession, settings: AppSettings
 ) -> None:

@@ -35,9 +35,9 @@ async def list_locker_files(
 
 
 async def get_locker_file(
-    session: AsyncSession, *, file_id: UUID, is_locked: bool = False
+    session: AsyncSession, *, file_id: UUID, for_update: bool = False
 ) -> LockerFile:
-    lock = {"of": LockerFile} if is_locked else None
+    lock = {"of": LockerFile} if for_update else None
     locker_file = await session.get(LockerFile, file_id, with_for_update=lock)
     if locker_file is None:
         raise NotFoundError("Locker file", file_id)
@@ -45,7 +45,7 @@ async def get_locker_file(
 
 
 async def lock_editable_file(session: AsyncSession, *, user: User, file_id: UUID) -> LockerFile:
-    locker_file = await get_locker_file(session, file_id=file_id, is_locked=True)
+    locker_file = await get_locker_file(session, file_id=file_id, for_update=True)
     if locker_file.owner_id != user.id and not user.is_manager:
         message = f"Only its owner or a manager may change locker file {file_id}."
         raise ApiError(ErrorCode.FORBIDDEN, message)

@@ -3,11 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter, Query, status
 
 from fieldtally.auth.dependencies import AUTHENTICATION_ERRORS, CurrentUser
-from fieldtally.core.parameters import PathId
+from fieldtally.core.errors import ErrorCode, declare_errors
+from fieldtally.core.parameters import PathId, StorageId
 from fieldtally.core.resources import AppSettings, DatabaseSession
-from fieldtally.files.router import StorageId
 from fieldtally.locker import schemas, shares
-from fieldtally.locker.router import NOT_FOUND_ERROR
 from fieldtally.mail.dependencies import DELIVER_MAIL
 
 router = APIRouter(tags=["shares"], responses=AUTHENTICATION_ERRORS)
@@ -17,7 +16,7 @@ router = APIRouter(tags=["shares"], responses=AUTHENTICATION_ERRORS)
     "/files/{storageId}/share",
     status_code=status.HTTP_201_CREATED,
     dependencies=[DELIVER_MAIL],
-    responses=NOT_FOUND_ERROR,
+    responses=declare_errors(ErrorCode.NOT_FOUND),
 )
 async def share_file(
     storage_id: StorageId,
@@ -42,13 +41,13 @@ async def list_shares(
     return schemas.SharePage.model_validate(page)
 
 
-@router.get("/shares/{id}", responses=NOT_FOUND_ERROR)
+@router.get("/shares/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def get_share(share_id: PathId, user: CurrentUser, session: DatabaseSession) -> schemas.Share:
     share = await shares.get_share(session, user=user, share_id=share_id)
     return schemas.Share.model_validate(share)
 
 
-@router.post("/shares/{id}/revoke", responses=NOT_FOUND_ERROR)
+@router.post("/shares/{id}/revoke", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def revoke_share(
     share_id: PathId, user: CurrentUser, session: DatabaseSession
 ) -> schemas.Share:

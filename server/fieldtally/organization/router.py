@@ -1,9 +1,8 @@
 from fastapi import APIRouter, Request
 
 from fieldtally.auth.dependencies import AUTHENTICATION_ERRORS, CurrentManager, CurrentUser
-from fieldtally.core.errors import ErrorCode, declare_errors
 from fieldtally.core.resources import AppSettings, DatabaseSession
-from fieldtally.files.uploads import UPLOAD_REQUEST_BODY, open_upload
+from fieldtally.files.uploads import UPLOAD_ERRORS, UPLOAD_REQUEST_BODY, open_upload
 from fieldtally.organization import logo, regions, schemas, service
 
 router = APIRouter(prefix="/organization", tags=["organization"], responses=AUTHENTICATION_ERRORS)
@@ -24,12 +23,7 @@ async def update_organization(
 
 @router.post(
     "/logo",
-    responses=declare_errors(
-        ErrorCode.EMPTY_FILE,
-        ErrorCode.UNSUPPORTED_FILE_TYPE,
-        ErrorCode.UNAVAILABLE,
-        ErrorCode.STORAGE_UNAVAILABLE,
-    ),
+    responses=UPLOAD_ERRORS,
     openapi_extra={"requestBody": UPLOAD_REQUEST_BODY},
 )
 async def upload_logo(

@@ -11,7 +11,6 @@ from fieldtally.core.templates import render_template
 PRIVATE_HEADERS = {
     "Cache-Control": "private, no-store",
     "Referrer-Policy": "no-referrer",
-    "X-Content-Type-Options": "nosniff",
     "X-Robots-Tag": "noindex",
 }
 CONTENT_SECURITY_POLICY = (

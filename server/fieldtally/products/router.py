@@ -10,8 +10,6 @@ from fieldtally.products import schemas, service
 
 router = APIRouter(prefix="/products", tags=["products"], responses=AUTHENTICATION_ERRORS)
 
-NOT_FOUND = declare_errors(ErrorCode.NOT_FOUND)
-
 
 @router.get("")
 async def list_products(
@@ -36,14 +34,14 @@ async def create_product(
     return schemas.Product.model_validate(await service.create_product(session, values=values))
 
 
-@router.get("/{id}", responses=NOT_FOUND)
+@router.get("/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def get_product(
     product_id: PathId, _user: CurrentUser, session: DatabaseSession
 ) -> schemas.Product:
     return schemas.Product.model_validate(await service.get_product(session, product_id=product_id))
 
 
-@router.put("/{id}", responses=NOT_FOUND)
+@router.put("/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def update_product(
     product_id: PathId,
     values: schemas.ProductWrite,
@@ -54,7 +52,9 @@ async def update_product(
     return schemas.Product.model_validate(product)
 
 
-@router.delete("/{id}", status_code=status.HTTP_204_NO_CONTENT, responses=NOT_FOUND)
+@router.delete(
+    "/{id}", status_code=status.HTTP_204_NO_CONTENT, responses=declare_errors(ErrorCode.NOT_FOUND)
+)
 async def delete_product(
     product_id: PathId, _manager: CurrentManager, session: DatabaseSession
 ) -> None:

@@ -1,5 +1,6 @@
 """The product catalog. Every write takes the catalog lock and the next catalog version."""
 
+from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -37,7 +38,9 @@ async def lock_catalog(session: AsyncSession) -> int:
     return await get_catalog_version(session) + 1
 
 
-async def emit_product_event(session: AsyncSession, action: str, product_id: UUID) -> None:
+async def emit_product_event(
+    session: AsyncSession, product_id: UUID, action: Literal["created", "updated", "deleted"]
+) -> None:
     await emit_event(session, Event(type=f"product.{action}", id=product_id, is_public=True))
 
 
@@ -75,7 +78,7 @@ async def create_product(session: AsyncSession, *, values: ProductWrite) -> Prod
     product = Product(**values.model_dump(), catalog_version=await lock_catalog(session))
     session.add(product)
     await flush_unique(session, UNIQUE_FIELDS)
-    await emit_product_event(session, "created", product.id)
+    await emit_product_event(session, product.id, "created")
     return product
 
 
@@ -94,11 +97,11 @@ async def update_product(
     for field, value in values.model_dump().items():
         setattr(product, field, value)
     await flush_unique(session, UNIQUE_FIELDS)
-    await emit_product_event(session, "updated", product_id)
+    await emit_product_event(session, product_id, "updated")
     return product
 
 
 async def delete_product(session: AsyncSession, *, product_id: UUID) -> None:
     product = await lock_product(session, product_id)
     product.deleted_at = get_current_time()
-    await emit_product_event(session, "deleted", product_id)
+    await emit_product_event(session, product_id, "deleted")

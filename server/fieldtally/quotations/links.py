@@ -1,12 +1,10 @@
-"""The private links to the customer's page. Only the hash of a token is stored."""
-
-import secrets
+"""The private links to the customer's page."""
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fieldtally.core.settings import Settings
-from fieldtally.files.links import TOKEN_BYTES, hash_token
+from fieldtally.pages.tokens import generate_link, hash_token
 from fieldtally.quotations.models import Quotation, QuotationLink
 from fieldtally.sync.service import lock_record
 
@@ -16,14 +14,14 @@ PAGE_PREFIX = "/q"
 def create_link(
     session: AsyncSession, settings: Settings, *, quotation: Quotation, recipient_email: str
 ) -> str:
-    """Return the URL of a new link, which cannot be recovered later."""
-    token = secrets.token_hex(TOKEN_BYTES)
+    """Return the URL of a new link."""
+    url, token_hash = generate_link(settings, PAGE_PREFIX)
     session.add(
         QuotationLink(
-            token_hash=hash_token(token), quotation_id=quotation.id, recipient_email=recipient_email
+            token_hash=token_hash, quotation_id=quotation.id, recipient_email=recipient_email
         )
     )
-    return f"{str(settings.public_url).rstrip('/')}{PAGE_PREFIX}/{token}"
+    return url
 
 
 async def lock_linked_quotation(session: AsyncSession, token: str) -> Quotation | None:

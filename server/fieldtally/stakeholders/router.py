@@ -11,8 +11,6 @@ from fieldtally.stakeholders import schemas, service
 
 router = APIRouter(prefix="/stakeholders", tags=["stakeholders"], responses=AUTHENTICATION_ERRORS)
 
-NOT_FOUND = declare_errors(ErrorCode.NOT_FOUND)
-
 
 @router.get("")
 async def list_stakeholders(
@@ -31,7 +29,7 @@ async def create_stakeholder(
     return schemas.Stakeholder.model_validate(stakeholder)
 
 
-@router.get("/{id}", responses=NOT_FOUND)
+@router.get("/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def get_stakeholder(
     stakeholder_id: PathId, _manager: CurrentManager, session: DatabaseSession
 ) -> schemas.Stakeholder:
@@ -39,7 +37,7 @@ async def get_stakeholder(
     return schemas.Stakeholder.model_validate(stakeholder)
 
 
-@router.put("/{id}", responses=NOT_FOUND)
+@router.put("/{id}", responses=declare_errors(ErrorCode.NOT_FOUND))
 async def update_stakeholder(
     stakeholder_id: PathId,
     values: schemas.StakeholderWrite,
@@ -52,7 +50,9 @@ async def update_stakeholder(
     return schemas.Stakeholder.model_validate(stakeholder)
 
 
-@router.delete("/{id}", status_code=status.HTTP_204_NO_CONTENT, responses=NOT_FOUND)
+@router.delete(
+    "/{id}", status_code=status.HTTP_204_NO_CONTENT, responses=declare_errors(ErrorCode.NOT_FOUND)
+)
 async def delete_stakeholder(
     stakeholder_id: PathId, _manager: CurrentManager, session: DatabaseSession
 ) -> None:

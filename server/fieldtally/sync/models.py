@@ -1,13 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, select
-from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from fieldtally.core.models import Base
 from fieldtally.core.time import get_current_time
 from fieldtally.customers.models import HasCustomer
-from fieldtally.users.models import User
+from fieldtally.users.models import User, create_user_name_property
 
 
 class SyncedRecord(HasCustomer, Base):
@@ -26,14 +26,7 @@ class SyncedRecord(HasCustomer, Base):
     @declared_attr
     @classmethod
     def owner_name(cls) -> Mapped[str]:
-        """Loaded with the record. Pass it to the constructor to read it from a new one."""
-        return column_property(
-            select(User.name)
-            .where(User.id == cls.owner_id)
-            .correlate_except(User)
-            .scalar_subquery(),
-            expire_on_flush=False,
-        )
+        return create_user_name_property(cls.owner_id)
 
 
 class Tombstone(Base):

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, and_, select
-from sqlalchemy.orm import Mapped, column_property, mapped_column
+from sqlalchemy import ForeignKey, SQLColumnExpression, and_, select
+from sqlalchemy.orm import Mapped, MappedSQLExpression, column_property, mapped_column
 
 from fieldtally.core.models import Base
 from fieldtally.core.search import Searchable
@@ -80,3 +80,11 @@ class User(Searchable, Base):
 
 # Excludes an invited member, whose address is unconfirmed and who cannot work yet.
 CAN_SIGN_IN = and_(User.active, User.password_hash.is_not(None))
+
+
+def create_user_name_property(user_id: SQLColumnExpression[UUID]) -> MappedSQLExpression[str]:
+    """Map the name of the user in `user_id`. A new record must receive it in its constructor."""
+    return column_property(
+        select(User.name).where(User.id == user_id).correlate_except(User).scalar_subquery(),
+        expire_on_flush=False,
+    )

@@ -26,20 +26,20 @@ async def download_image(client, path):
     return Image.open(BytesIO((await client.get(path)).content))
 
 
-async def test_a_salesperson_can_download_the_logo(manager_client, salesperson_client):
+async def test_salesperson_can_download_the_logo(manager_client, salesperson_client):
     path = await upload_logo(manager_client, build_image())
 
     assert (await download_image(salesperson_client, path)).size == (40, 20)
 
 
-async def test_a_large_logo_becomes_a_small_png(manager_client):
+async def test_large_logo_becomes_a_small_png(manager_client):
     path = await upload_logo(manager_client, build_image((3000, 1500), "JPEG", "CMYK"))
 
     image = await download_image(manager_client, path)
     assert (image.format, image.size) == ("PNG", (600, 300))
 
 
-async def test_a_photo_is_turned_upright(manager_client):
+async def test_photo_is_turned_upright(manager_client):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
 
@@ -48,7 +48,7 @@ async def test_a_photo_is_turned_upright(manager_client):
     assert (await download_image(manager_client, path)).size == (20, 40)
 
 
-async def test_a_new_logo_deletes_the_previous_file(manager_client):
+async def test_new_logo_deletes_the_previous_file(manager_client):
     path = await upload_logo(manager_client, build_image())
 
     await send_logo(manager_client, build_image())
@@ -56,7 +56,7 @@ async def test_a_new_logo_deletes_the_previous_file(manager_client):
     assert get_error(await manager_client.get(path)) == (404, "not_found")
 
 
-async def test_the_logo_can_be_removed(manager_client):
+async def test_logo_can_be_removed(manager_client):
     await send_logo(manager_client, build_image())
 
     await manager_client.delete("/organization/logo")
@@ -73,11 +73,11 @@ async def test_saving_the_details_keeps_the_logo(manager_client):
 
 
 @pytest.mark.parametrize("content", [b"%PDF-1.7", build_image()[:50]], ids=["pdf", "truncated"])
-async def test_an_unreadable_image_is_refused(manager_client, content):
+async def test_unreadable_image_is_refused(manager_client, content):
     assert get_error(await send_logo(manager_client, content)) == (415, "unsupported_file_type")
 
 
-async def test_an_image_with_too_many_pixels_is_refused(manager_client):
+async def test_image_with_too_many_pixels_is_refused(manager_client):
     response = await send_logo(manager_client, build_image((6000, 5000), mode="1"))
 
     assert get_error(response) == (413, "payload_too_large")

@@ -9,13 +9,13 @@ from tests.support.responses import get_error, get_field_errors
 from tests.support.sockets import receive_event
 
 
-async def test_a_new_organization_has_no_name(salesperson_client):
+async def test_new_organization_has_no_name(salesperson_client):
     organization = (await salesperson_client.get("/organization")).json()
 
     assert (organization["name"], organization["defaultValidityDays"]) == (None, 30)
 
 
-async def test_a_salesperson_reads_the_saved_values(manager_client, salesperson_client):
+async def test_salesperson_reads_the_saved_values(manager_client, salesperson_client):
     body = build_organization_body(address="1 Quay\nOslo", defaultTaxPct="7.250")
 
     await manager_client.put("/organization", json=body)
@@ -23,7 +23,7 @@ async def test_a_salesperson_reads_the_saved_values(manager_client, salesperson_
     assert (await salesperson_client.get("/organization")).json().items() >= body.items()
 
 
-async def test_an_omitted_field_is_left_unchanged(manager_client, session):
+async def test_omitted_field_is_left_unchanged(manager_client, session):
     await create_organization(session, default_terms="Net 30")
 
     response = await manager_client.put("/organization", json=build_organization_body())
@@ -49,7 +49,7 @@ async def test_concurrent_first_saves_both_succeed(manager_client):
         ("defaultValidityDays", 0, "out_of_range"),
     ],
 )
-async def test_an_invalid_value_is_refused(manager_client, field, value, expected_code):
+async def test_invalid_value_is_refused(manager_client, field, value, expected_code):
     body = build_organization_body(**{field: value})
 
     response = await manager_client.put("/organization", json=body)
@@ -58,7 +58,7 @@ async def test_an_invalid_value_is_refused(manager_client, field, value, expecte
 
 
 @pytest.mark.parametrize(("method", "path"), [("PUT", ""), ("POST", "/logo"), ("DELETE", "/logo")])
-async def test_a_salesperson_cannot_write(salesperson_client, method, path):
+async def test_salesperson_cannot_write(salesperson_client, method, path):
     body = build_organization_body()
 
     response = await salesperson_client.request(method, f"/organization{path}", json=body)
@@ -70,7 +70,7 @@ async def test_reading_requires_a_token(anonymous_client):
     assert get_error(await anonymous_client.get("/organization")) == (401, "unauthenticated")
 
 
-async def test_a_salesperson_is_told_of_a_change(manager_client, salesperson, open_socket):
+async def test_salesperson_is_told_of_a_change(manager_client, salesperson, open_socket):
     socket = await open_socket(salesperson)
 
     await manager_client.put("/organization", json=build_organization_body())
@@ -78,7 +78,7 @@ async def test_a_salesperson_is_told_of_a_change(manager_client, salesperson, op
     assert (await receive_event(socket))["type"] == "organization.updated"
 
 
-async def test_the_options_have_readable_names(salesperson_client):
+async def test_options_have_readable_names(salesperson_client):
     options = (await salesperson_client.get("/organization/options")).json()
 
     assert {"code": "EUR", "name": "Euro"} in options["currencies"]

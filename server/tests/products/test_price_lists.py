@@ -40,7 +40,7 @@ def list_products(content):
         pytest.param('Name,SKU,Price\nCafé crème,="007",1234.5', id="text-formula"),
     ],
 )
-def test_a_csv_variation_gives_the_same_product(content):
+def test_csv_variation_gives_the_same_product(content):
     assert list_products(content) == [EXPECTED_PRODUCT]
 
 
@@ -67,19 +67,19 @@ def test_csv_without_a_header_is_refused_unless_its_columns_are_evident(content)
     assert error.value.fields == {"name": "required", "sku": "required", "unitPrice": "required"}
 
 
-def test_a_workbook_keeps_the_leading_zeros_that_it_shows():
+def test_workbook_keeps_the_leading_zeros_that_it_shows():
     content = build_workbook([HEADER, ["Café crème", 7, 1234.5]], {"B2": "000"})
 
     assert list_products(content) == [EXPECTED_PRODUCT]
 
 
-def test_a_workbook_price_is_rounded_as_it_is_shown():
+def test_workbook_price_is_rounded_as_it_is_shown():
     content = build_workbook([HEADER, ["Café crème", "007", 1234.495]], {"C2": "#,##0.00"})
 
     assert list_products(content) == [EXPECTED_PRODUCT]
 
 
-def test_a_sheet_without_a_header_is_skipped():
+def test_sheet_without_a_header_is_skipped():
     workbook = Workbook()
     workbook.active.append(["Read me first"])
     sheet = workbook.create_sheet()
@@ -100,7 +100,7 @@ def test_a_sheet_without_a_header_is_skipped():
         ),
     ],
 )
-def test_the_currency_comes_from_the_file(content):
+def test_currency_comes_from_the_file(content):
     assert list_products(content) == [("Bolt", "B1", "5.00", "GBP")]
 
 
@@ -119,7 +119,7 @@ def test_the_currency_comes_from_the_file(content):
         ("Bolt,B1,12,50,EUR,yes", "extra_cells"),
     ],
 )
-def test_a_row_is_refused_with_its_number_and_reason(line, expected_reason):
+def test_row_is_refused_with_its_number_and_reason(line, expected_reason):
     preview = preview_file(f"Prices\nName,SKU,Price,Currency,Active\n\n{line}\n")
 
     assert [(row.row_number, row.reason) for row in preview.refused_rows] == [(4, expected_reason)]
@@ -132,7 +132,7 @@ def test_another_price_can_show_that_a_separator_marks_thousands():
 
 
 @pytest.mark.parametrize("other_rows", ["Bolt;B1;12,50", "Tank;T1;1.234,50\nBolt;B1;12.50"])
-def test_a_price_stays_ambiguous_without_clear_evidence(other_rows):
+def test_price_stays_ambiguous_without_clear_evidence(other_rows):
     preview = preview_file(f"Name;SKU;Price\nPump;P1;1.200\n{other_rows}")
 
     assert [row.reason for row in preview.refused_rows] == ["ambiguous_price"]
@@ -170,7 +170,7 @@ def build_two_price_lists():
         pytest.param(build_two_price_lists(), {"sheets": "duplicate"}, id="two-sheets"),
     ],
 )
-def test_a_file_is_refused_with_its_cause(content, expected_fields):
+def test_file_is_refused_with_its_cause(content, expected_fields):
     with pytest.raises(ApiError) as error:
         preview_file(content)
 

@@ -32,7 +32,7 @@ from fieldtally.products.importing.schemas import RefusedValueError
         ("Rs.50", "50.00"),
     ],
 )
-def test_a_price_is_read(text, expected_amount):
+def test_price_is_read(text, expected_amount):
     assert str(parse_price(text).amount) == expected_amount
 
 
@@ -58,7 +58,7 @@ def test_a_price_is_read(text, expected_amount):
         ("12²", "invalid_price"),
     ],
 )
-def test_a_price_is_refused(text, expected_reason):
+def test_price_is_refused(text, expected_reason):
     with pytest.raises(RefusedValueError) as error:
         parse_price(text)
 
@@ -70,5 +70,5 @@ def test_a_price_is_refused(text, expected_reason):
     amount=st.decimals(Decimal(0), Decimal("999999999.99"), places=2),
     locale=st.sampled_from(["en_US", "en_IN", "de_DE", "de_CH", "fr_FR", "nl_NL", "sv_SE"]),
 )
-def test_a_price_in_any_locale_reads_back(amount, locale):
+def test_price_in_any_locale_reads_back(amount, locale):
     assert parse_price(format_currency(amount, "EUR", locale=locale)).amount == amount

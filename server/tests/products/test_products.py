@@ -9,7 +9,7 @@ from tests.support.responses import get_error, get_field_errors, list_all_pages,
 from tests.support.sockets import receive_event
 
 
-async def test_a_created_product_can_be_read(manager_client, salesperson_client):
+async def test_created_product_can_be_read(manager_client, salesperson_client):
     created = await manager_client.post("/products", json=build_product_body(unitPrice=12.5))
 
     product_id = created.json()["id"]
@@ -18,7 +18,7 @@ async def test_a_created_product_can_be_read(manager_client, salesperson_client)
     assert response.json() == created.json() == build_product_body(id=product_id, active=True)
 
 
-async def test_an_update_replaces_the_values(manager_client, session):
+async def test_update_replaces_the_values(manager_client, session):
     product = await create_product(session)
     body = build_product_body(active=False)
 
@@ -43,13 +43,13 @@ async def test_an_update_replaces_the_values(manager_client, session):
         ("currency", "ABC", "invalid"),
     ],
 )
-async def test_an_invalid_value_is_refused(manager_client, field, value, expected_code):
+async def test_invalid_value_is_refused(manager_client, field, value, expected_code):
     response = await manager_client.post("/products", json=build_product_body(**{field: value}))
 
     assert get_field_errors(response) == {field: expected_code}
 
 
-async def test_a_sku_is_unique_without_case(manager_client, session):
+async def test_sku_is_unique_without_case(manager_client, session):
     await create_product(session, sku="b1")
 
     response = await manager_client.post("/products", json=build_product_body(sku="B1"))
@@ -57,7 +57,7 @@ async def test_a_sku_is_unique_without_case(manager_client, session):
     assert get_field_errors(response) == {"sku": "duplicate"}
 
 
-async def test_an_update_cannot_take_another_sku(manager_client, session):
+async def test_update_cannot_take_another_sku(manager_client, session):
     await create_product(session, sku="B1")
     product = await create_product(session)
 
@@ -74,7 +74,7 @@ async def test_concurrent_creations_of_one_sku_leave_one_product(manager_client)
     assert sorted(response.status_code for response in responses) == [201, 422, 422]
 
 
-async def test_a_deleted_product_is_hidden(manager_client, session):
+async def test_deleted_product_is_hidden(manager_client, session):
     product = await create_product(session)
 
     await manager_client.delete(f"/products/{product.id}")
@@ -83,7 +83,7 @@ async def test_a_deleted_product_is_hidden(manager_client, session):
     assert get_error(await manager_client.get(f"/products/{product.id}")) == (404, "not_found")
 
 
-async def test_a_deleted_product_keeps_its_row(manager_client, session):
+async def test_deleted_product_keeps_its_row(manager_client, session):
     product = await create_product(session, name="Bolt")
 
     await manager_client.delete(f"/products/{product.id}")
@@ -92,7 +92,7 @@ async def test_a_deleted_product_keeps_its_row(manager_client, session):
     assert (stored.name, stored.is_available) == ("Bolt", False)
 
 
-async def test_a_deletion_frees_the_sku(manager_client, session):
+async def test_deletion_frees_the_sku(manager_client, session):
     product = await create_product(session, sku="B1")
     await manager_client.delete(f"/products/{product.id}")
 
@@ -113,7 +113,7 @@ async def test_products_are_paged_by_name(salesperson_client, session):
 @pytest.mark.parametrize(
     "params", [{"searchText": "cafe"}, {"searchText": "a_1"}, {"active": True}]
 )
-async def test_the_list_is_filtered(salesperson_client, session, params):
+async def test_list_is_filtered(salesperson_client, session, params):
     await create_product(session, name="Café filter", sku="A_1")
     await create_product(session, name="Bolt", sku="AB1", active=False)
 
@@ -123,7 +123,7 @@ async def test_the_list_is_filtered(salesperson_client, session, params):
 
 
 @pytest.mark.parametrize(("method", "path"), [("POST", ""), ("PUT", "/{}"), ("DELETE", "/{}")])
-async def test_a_salesperson_cannot_write(salesperson_client, session, method, path):
+async def test_salesperson_cannot_write(salesperson_client, session, method, path):
     url = "/products" + path.format((await create_product(session)).id)
 
     response = await salesperson_client.request(method, url, json=build_product_body())
@@ -140,7 +140,7 @@ async def test_reading_requires_a_token(anonymous_client, path):
     assert get_error(await anonymous_client.get(path)) == (401, "unauthenticated")
 
 
-async def test_a_salesperson_is_told_of_a_new_product(manager_client, salesperson, open_socket):
+async def test_salesperson_is_told_of_a_new_product(manager_client, salesperson, open_socket):
     socket = await open_socket(salesperson)
 
     response = await manager_client.post("/products", json=build_product_body())

@@ -40,12 +40,15 @@ INACTIVE_WORDS = {"no", "n", "false", "0", "inactive", "nein", "falsch", "non", 
 
 
 def validate_text(
-    text: str, adapter: TypeAdapter[str], if_missing: RefusalReason, if_invalid: RefusalReason
+    text: str,
+    adapter: TypeAdapter[str],
+    missing_reason: RefusalReason,
+    invalid_reason: RefusalReason,
 ) -> str:
     try:
         return adapter.validate_python(text)
     except ValidationError as error:
-        raise RefusedValueError(if_invalid if text else if_missing, text) from error
+        raise RefusedValueError(invalid_reason if text else missing_reason, text) from error
 
 
 def parse_active(text: str, default: bool) -> bool:

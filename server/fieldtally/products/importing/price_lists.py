@@ -37,7 +37,7 @@ class PriceList:
 
 
 @dataclass(frozen=True)
-class Candidate:
+class HeaderCandidate:
     """A table's most complete header row. `rows` continues after it if no field is missing."""
 
     cells: list[str]
@@ -49,17 +49,17 @@ class Candidate:
         return [field for field in REQUIRED_FIELDS if field not in self.columns]
 
 
-def count_missing_fields(candidate: Candidate) -> int:
+def count_missing_fields(candidate: HeaderCandidate) -> int:
     return len(candidate.missing_fields)
 
 
-def find_candidate(rows: Iterator[Row]) -> Candidate:
-    best = Candidate([], {}, rows)
+def find_header_candidate(rows: Iterator[Row]) -> HeaderCandidate:
+    best = HeaderCandidate([], {}, rows)
     # With the wrong delimiter, a quoted cell is a syntax error.
     with suppress(csv.Error):
         for row in islice(rows, MAX_TITLE_ROW_COUNT + 1):
             cells = row.cells[: tables.MAX_COLUMN_COUNT]
-            candidate = Candidate(cells, match_columns(cells), rows)
+            candidate = HeaderCandidate(cells, match_columns(cells), rows)
             best = min(best, candidate, key=count_missing_fields)
             if not best.missing_fields:
                 break
@@ -107,7 +107,7 @@ def read_price_list(content: bytes) -> PriceList:
 
     price_lists: list[PriceList] = []
     missing_fields = list(REQUIRED_FIELDS)
-    for candidate in map(find_candidate, row_sources):
+    for candidate in map(find_header_candidate, row_sources):
         missing_fields = min(missing_fields, candidate.missing_fields, key=len)
         if candidate.missing_fields:
             continue

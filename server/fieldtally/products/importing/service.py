@@ -61,7 +61,7 @@ async def upsert_products(
     ]
     product_ids = await session.scalars(statement.returning(Product.id), rows)
     # One event suffices, because a client then asks for every change.
-    await emit_product_event(session, "updated", product_ids.all()[0])
+    await emit_product_event(session, product_ids.all()[0], "updated")
 
 
 async def apply_import(session: AsyncSession, *, content: bytes, digest: str) -> ImportResult:

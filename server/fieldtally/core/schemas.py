@@ -70,6 +70,7 @@ Instant = Annotated[
     AwareDatetime, Field(ge=MIN_INSTANT, lt=MAX_INSTANT), AfterValidator(convert_to_utc)
 ]
 TimeZoneName = Annotated[Text, Field(max_length=64), AfterValidator(validate_time_zone)]
+ReportTimeZone = Annotated[TimeZoneName | None, Field(description="By default the organization's.")]
 
 
 class Coordinates(Schema):

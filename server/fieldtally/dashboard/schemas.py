@@ -4,15 +4,13 @@ from uuid import UUID
 from pydantic import Field
 
 from fieldtally.core.decimals import DecimalString
-from fieldtally.core.schemas import Schema, TimeZoneName
+from fieldtally.core.schemas import ReportTimeZone, Schema
 from fieldtally.dashboard.periods import PeriodName
 from fieldtally.feedback.models import FeedbackStatus
 
 
 class DashboardQuery(Schema):
-    time_zone: TimeZoneName | None = Field(
-        default=None, description="By default the organization's."
-    )
+    time_zone: ReportTimeZone = None
     period: PeriodName = PeriodName.LAST_30_DAYS
 
 

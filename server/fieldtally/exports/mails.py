@@ -9,9 +9,11 @@ from fieldtally.mail.message import Attachment, Mail, Mailbox
 from fieldtally.users.models import User
 
 
-def describe_filters(request: ExportRequest, owner: User | None) -> list[tuple[str, str]]:
+def describe_filters(
+    request: ExportRequest, owner: User | None, time_zone: str
+) -> list[tuple[str, str]]:
     """Return a label and a value for each filter that `request` sets."""
-    zone = ZoneInfo(request.time_zone)
+    zone = ZoneInfo(time_zone)
     filters = {"Member": owner.name if owner else "", "Search": request.search_text}
     last_instant = request.end_at - timedelta.resolution if request.end_at else None
     for label, instant in (("From", request.start_at), ("To", last_instant)):
@@ -33,12 +35,13 @@ def build_export_mail(
     manager: User,
     title: str,
     request: ExportRequest,
+    time_zone: str,
     owner: User | None,
     attachment: Attachment,
     row_count: int,
 ) -> Mail:
     row_label = "1 row" if row_count == 1 else f"{row_count:,} rows"
-    filters = describe_filters(request, owner) or [("Filters", "None")]
+    filters = describe_filters(request, owner, time_zone) or [("Filters", "None")]
     return Mail(
         recipient=Mailbox(manager.email, manager.name),
         subject=f"Your {title} export: {row_label}",
@@ -47,7 +50,7 @@ def build_export_mail(
             "title": title,
             "row_label": row_label,
             "is_zipped": attachment.file_name.endswith(".zip"),
-            "details": [("File", attachment.file_name), *filters, ("Time zone", request.time_zone)],
+            "details": [("File", attachment.file_name), *filters, ("Time zone", time_zone)],
         },
         attachments=[attachment],
     )

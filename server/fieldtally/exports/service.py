@@ -19,6 +19,7 @@ from fieldtally.exports.mails import build_export_mail
 from fieldtally.exports.schemas import EntryExport, ExportRequest
 from fieldtally.exports.spreadsheet import Columns, build_attachment, join_cells
 from fieldtally.mail.outbox import enqueue_mail
+from fieldtally.organization.service import get_organization
 from fieldtally.quotations import service as quotation_service
 from fieldtally.quotations.models import Quotation
 from fieldtally.users.models import User
@@ -39,21 +40,21 @@ class ExportSource:
     columns: Columns
 
 
-def build_source(manager: User, request: ExportRequest) -> ExportSource:
+def build_source(manager: User, request: ExportRequest, time_zone: str) -> ExportSource:
     if isinstance(request, EntryExport):
         return ExportSource(
             title="entries",
             model=Entry,
             statement=entry_service.select_entries(manager, request),
             keyset=entry_service.NEWEST_FIRST,
-            columns=list_entry_columns(request.time_zone),
+            columns=list_entry_columns(time_zone),
         )
     return ExportSource(
         title="quotations",
         model=Quotation,
         statement=quotation_service.select_quotations(manager, request),
         keyset=quotation_service.NEWEST_FIRST,
-        columns=list_quotation_columns(request.time_zone),
+        columns=list_quotation_columns(time_zone),
     )
 
 
@@ -89,13 +90,14 @@ async def export_records(
     session: AsyncSession, settings: Settings, *, manager: User, request: ExportRequest
 ) -> int:
     """Enqueue the e-mail and return the number of rows in its file."""
-    source = build_source(manager, request)
+    time_zone = request.time_zone or (await get_organization(session)).time_zone
+    source = build_source(manager, request, time_zone)
     lines = await fetch_lines(session, source, request.search_text)
     owner = await session.get(User, request.owner_id) if request.owner_id else None
     # Releases the connection while the file is written.
     await session.commit()
 
-    file_stem = f"fieldtally-{source.title}-{get_local_date(request.time_zone)}"
+    file_stem = f"fieldtally-{source.title}-{get_local_date(time_zone)}"
     attachment = await asyncio.to_thread(build_attachment, file_stem, source.columns, lines)
     if len(attachment.content) > MAX_ATTACHMENT_BYTES:
         message = f"The zipped file exceeds {MAX_ATTACHMENT_BYTES} bytes; narrow the filters."
@@ -105,6 +107,7 @@ async def export_records(
         manager=manager,
         title=source.title,
         request=request,
+        time_zone=time_zone,
         owner=owner,
         attachment=attachment,
         row_count=len(lines),

@@ -11,6 +11,7 @@ from fieldtally.exports import service
 from fieldtally.quotations.models import QuotationOutcome, QuotationStatus
 from tests.dashboard.factories import NOW, insert_quotation, insert_unsent_quotation
 from tests.entries.factories import create_entry
+from tests.organization.factories import create_organization
 from tests.support.responses import get_error, get_field_errors, list_item_values
 from tests.support.smtp import get_html, get_text
 
@@ -103,6 +104,14 @@ async def test_search_stays_text_in_the_mail(request_export, inbox):
     await request_export("entries", searchText="<b>pump")
 
     assert "&lt;b&gt;pump" in get_html(inbox.messages[0])
+
+
+async def test_time_zone_defaults_to_that_of_the_organization(manager_client, session, inbox):
+    await create_organization(session, time_zone="Asia/Tokyo")
+
+    await manager_client.post("/entries/export", json={})
+
+    assert "Time zone: Asia/Tokyo" in get_text(inbox.messages[0])
 
 
 async def test_unknown_time_zone_is_refused(request_export):

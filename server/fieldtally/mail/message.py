@@ -1,11 +1,13 @@
 """Builds a MIME message from a pair of templates."""
 
 import re
+from base64 import b64encode, encodebytes
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from email.message import EmailMessage
 from email.policy import SMTP
 from email.utils import formataddr, make_msgid
+from secrets import token_bytes
 
 from email_validator import validate_email
 
@@ -14,6 +16,7 @@ from fieldtally.core.templates import render_template
 from fieldtally.core.time import get_current_time
 
 PRODUCT_NAME = "Fieldtally"
+PLACEHOLDER_BYTES = 30
 
 # 7-bit content passes through a relay that lacks 8BITMIME. Raw headers are written unchanged.
 POLICY = SMTP.clone(cte_type="7bit", refold_source="none")
@@ -86,12 +89,19 @@ def serialize_mail(settings: Settings, mail: Mail) -> bytes:
     context = {"subject": mail.subject, "sender_name": mail.sender_name, **mail.context}
     message.set_content(render_template(f"{mail.template}.txt", context))
     message.add_alternative(render_template(f"{mail.template}.html", context), subtype="html")
-    for attachment in mail.attachments:
+    return serialize_with_attachments(message, mail.attachments)
+
+
+def serialize_with_attachments(message: EmailMessage, attachments: Sequence[Attachment]) -> bytes:
+    # The generator writes an attachment line by line, which takes five times as long as its
+    # encoding. So each part gets a one-line placeholder, which is replaced afterwards.
+    placeholders = {token_bytes(PLACEHOLDER_BYTES): attachment for attachment in attachments}
+    for placeholder, attachment in placeholders.items():
         main_type, _, subtype = attachment.mime_type.partition("/")
-        message.add_attachment(
-            attachment.content,
-            maintype=main_type,
-            subtype=subtype,
-            filename=sanitize_header(attachment.file_name),
-        )
-    return message.as_bytes()
+        file_name = sanitize_header(attachment.file_name)
+        message.add_attachment(placeholder, maintype=main_type, subtype=subtype, filename=file_name)
+    content = message.as_bytes()
+    for placeholder, attachment in placeholders.items():
+        lines = encodebytes(attachment.content).splitlines()
+        content = content.replace(b64encode(placeholder), b"\r\n".join(lines))
+    return content

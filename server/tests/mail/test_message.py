@@ -83,3 +83,12 @@ def test_attachment_keeps_its_name_and_content(settings):
     [attachment] = parse_mail(settings, mail).iter_attachments()
 
     assert (attachment.get_filename(), attachment.get_content()) == ("価格表.pdf", b"%PDF\x00\xff")
+
+
+def test_attachments_of_several_lines_keep_their_own_content(settings):
+    contents = [bytes(range(256)) * 10, b"", b"a,b\r\n" * 100]
+    attachments = [Attachment("data.pdf", "application/pdf", content) for content in contents]
+
+    message = parse_mail(settings, build_mail(attachments=attachments))
+
+    assert [part.get_content() for part in message.iter_attachments()] == contents

@@ -3,14 +3,13 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
+from tests.files.factories import encode_image
 from tests.organization.factories import build_organization_body
 from tests.support.responses import get_error
 
 
 def build_image(size=(40, 20), image_format="PNG", mode="RGB", **options):
-    output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
-    return output.getvalue()
+    return encode_image(Image.new(mode, size), image_format, **options)
 
 
 def send_logo(client, content):

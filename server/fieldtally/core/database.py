@@ -29,21 +29,28 @@ ADVISORY_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindpara
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
-async def connect_database(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
+async def connect_database(
+    database_url: str, command_timeout_seconds: float | None = None
+) -> "asyncpg.Connection[asyncpg.Record]":
     """Open a driver connection, or raise `ConnectionError` whatever the cause of the failure."""
     try:
         return await asyncpg.connect(
-            database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings=SERVER_SETTINGS
+            database_url,
+            timeout=CONNECT_TIMEOUT_SECONDS,
+            command_timeout=command_timeout_seconds,
+            server_settings=SERVER_SETTINGS,
         )
     except (OSError, asyncpg.PostgresError) as error:
         raise ConnectionError(f"Cannot connect to DATABASE_URL: {error!r}") from error
 
 
 @asynccontextmanager
-async def open_engine(settings: DatabaseSettings) -> AsyncIterator[AsyncEngine]:
+async def open_engine(
+    settings: DatabaseSettings, command_timeout_seconds: float | None = None
+) -> AsyncIterator[AsyncEngine]:
     engine = create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(connect_database, settings.database_url),
+        async_creator=partial(connect_database, settings.database_url, command_timeout_seconds),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -26,21 +26,21 @@ from fieldtally.customers.schemas import SuggestionKind, SuggestionQuery
 from fieldtally.entries.models import Entry
 from fieldtally.feedback.models import Feedback
 from fieldtally.quotations.models import Quotation
-from fieldtally.sync.models import SyncedRecord
 from fieldtally.sync.service import select_visible
 from fieldtally.users.models import User
 
-WINDOW_ROW_COUNT = 1000
+WINDOW_ROW_COUNT = 500
 MIN_INDEXED_PREFIX_LENGTH = 3
 # A draft may hold a half-typed address.
 COMPLETE_EMAIL_PATTERN = r"^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$"
 EMPTY_TEXT = literal("")
 
 Names = Select[*tuple[Any, ...]]
+SourceModel = type[Entry | Quotation | Feedback]
 
 
 def select_names(
-    model: type[SyncedRecord],
+    model: SourceModel,
     user: User,
     company: SQLColumnExpression[str],
     activity_at: SQLColumnExpression[datetime],
@@ -57,17 +57,17 @@ def select_names(
     )
 
 
-def list_sources(user: User, kind: SuggestionKind) -> list[Names]:
+def list_sources(user: User, kind: SuggestionKind) -> dict[SourceModel, Names]:
     entries = select_names(
         Entry, user, Entry.company, Entry.occurred_at, Entry.contact_name, Entry.contact_key
     )
     if kind is SuggestionKind.CONTACT:
-        return [entries]
-    return [
-        entries,
-        select_names(Quotation, user, Quotation.customer_name, Quotation.dated_at),
-        select_names(Feedback, user, Feedback.customer_name, Feedback.created_at),
-    ]
+        return {Entry: entries}
+    return {
+        Entry: entries,
+        Quotation: select_names(Quotation, user, Quotation.customer_name, Quotation.dated_at),
+        Feedback: select_names(Feedback, user, Feedback.customer_name, Feedback.created_at),
+    }
 
 
 def select_window(source: Names) -> Names:
@@ -141,8 +141,13 @@ async def list_suggestions(
 ) -> Sequence[Row[*tuple[Any, ...]]]:
     """A bounded window fills the list for a common prefix, and all rows are searched otherwise."""
     sources = list_sources(user, query.kind)
-    windows = [select_window(source) for source in sources]
+    windows = [select_window(source) for source in sources.values()]
     rows = (await session.execute(select_suggestions(user, windows, query))).all()
     if len(rows) == query.limit or not build_name_key(query.search_text):
         return rows
-    return (await session.execute(select_suggestions(user, sources, query))).all()
+    # The search text contains the names, and its index reads only a salesperson's own matches.
+    candidates = [
+        source if user.is_manager else source.where(model.build_match_condition(query.search_text))
+        for model, source in sources.items()
+    ]
+    return (await session.execute(select_suggestions(user, candidates, query))).all()

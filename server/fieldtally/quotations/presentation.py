@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
+from babel import Locale
 from babel.dates import format_date
 from babel.numbers import format_currency, format_decimal
 
@@ -13,7 +14,7 @@ from fieldtally.quotations.models import Quotation
 from fieldtally.quotations.values import QuoteItem
 from fieldtally.users.models import User
 
-LOCALE = "en"
+LOCALE = Locale("en")
 LETTER_BEFORE_DIGIT = re.compile(r"(?<=[A-Za-z])(?=\d)")
 
 

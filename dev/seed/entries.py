@@ -10,6 +10,12 @@ from seed.customers import choose_customer
 DAY_COUNT = 90
 FOLLOW_UP_PROBABILITY = 0.3
 MAX_OVERDUE_DAYS = 3
+# The team has been busier in these last days, so that the dashboard shows a rise.
+BUSY_DAY_COUNT = 30
+# The test salesperson always has one follow-up overdue and one due today.
+SALESPERSON_DUE_DAYS_AGO = [2, 0]
+# A member logs nothing on days that start this long after their last location.
+MAX_LOCATION_AGE = timedelta(hours=12)
 MAX_OFFSET_DEGREES = 0.06
 
 TYPE_WEIGHTS = {EntryType.MEETING: 4, EntryType.CALL: 4, EntryType.CHAT: 2, EntryType.OTHER: 1}
@@ -47,16 +53,17 @@ NOTES = {
 
 
 def choose_entry_count(context: SeedContext, member: User, days_ago: int) -> int:
+    if member.located_at and member.located_at < context.get_day_start(days_ago) - MAX_LOCATION_AGE:
+        return 0
     if days_ago == 0:
         return 1 if member.is_manager else context.random.randint(2, 4)
     if member.is_manager or context.get_day_start(days_ago).weekday() >= SATURDAY:
         return int(context.random.random() < 0.3)
-    return context.random.randint(1, 4)
+    return context.random.randint(2 if days_ago < BUSY_DAY_COUNT else 1, 4)
 
 
-def add_follow_up(context: SeedContext, entry: Entry, days_ago: int) -> None:
+def add_follow_up(context: SeedContext, entry: Entry, due_days_ago: int) -> None:
     """Old follow-ups are done, which leaves a few overdue, due today and upcoming."""
-    due_days_ago = days_ago - context.random.randint(1, 10)
     entry.follow_up_at = context.get_day_start(due_days_ago) + timedelta(hours=12)
     if due_days_ago > MAX_OVERDUE_DAYS:
         entry.follow_up_done_at = context.choose_instant(due_days_ago)
@@ -81,15 +88,19 @@ def build_entry(context: SeedContext, member: User, days_ago: int) -> Entry:
     if member.latitude is not None and member.longitude is not None:
         entry.latitude = member.latitude + random.uniform(-1, 1) * MAX_OFFSET_DEGREES
         entry.longitude = member.longitude + random.uniform(-1, 1) * MAX_OFFSET_DEGREES
-    if random.random() < FOLLOW_UP_PROBABILITY:
-        add_follow_up(context, entry, days_ago)
     return entry
 
 
 async def seed_entries(context: SeedContext) -> None:
-    context.session.add_all(
-        build_entry(context, member, days_ago)
-        for member in context.members
-        for days_ago in range(DAY_COUNT)
-        for _ in range(choose_entry_count(context, member, days_ago))
-    )
+    for member in context.members:
+        for days_ago in range(DAY_COUNT):
+            for _ in range(choose_entry_count(context, member, days_ago)):
+                entry = build_entry(context, member, days_ago)
+                if context.random.random() < FOLLOW_UP_PROBABILITY:
+                    add_follow_up(context, entry, days_ago - context.random.randint(1, 10))
+                context.session.add(entry)
+
+    for due_days_ago in SALESPERSON_DUE_DAYS_AGO:
+        entry = build_entry(context, context.members[1], due_days_ago + 7)
+        add_follow_up(context, entry, due_days_ago)
+        context.session.add(entry)

@@ -12,7 +12,7 @@ from seed.customers import choose_customer
 # Each name with the SKU prefixes of their products. The dispensers (CD) have no stakeholder.
 STAKEHOLDERS = {
     "Ines Duarte": ("WS", "SL"),
-    "Omar Haddad": ("WS", "RO", "MB", "UV"),
+    "Noah Berger": ("WS", "RO", "MB", "UV"),
     "Greta Nilsson": ("BP", "DP", "TK", "BF"),
     "Tariq Mahmood": ("FC", "RO"),
     "Wendy Liu": ("SV",),

@@ -70,7 +70,7 @@ def build_item(context: SeedContext, product: Product, days_ago: int) -> QuoteIt
         description=product.name,
         qty=Decimal(context.random.choice([12, 24, 40] if is_consumable else [1, 1, 2, 3])),
         unit_price=round(product.unit_price * factor, 2),
-        discount_pct=Decimal(context.random.choice([0, 0, 0, 5, 10])),
+        discount_pct=Decimal(context.random.choice([0, 0, 5, 10])),
     )
 
 
@@ -161,7 +161,7 @@ async def seed_quotations(context: SeedContext) -> None:
     for created_at, owner, state in plan_quotations(context):
         quotation = build_draft(context, organization, owner, created_at)
         days_ago = (context.now - created_at).days
-        chosen_products = random.sample(products, random.randint(1, 5))
+        chosen_products = random.sample(products, random.randint(2, 3))
         items = [build_item(context, product, days_ago) for product in chosen_products]
         set_items(quotation, items, organization.default_tax_pct)
         if state is not QuotationStatus.DRAFT:

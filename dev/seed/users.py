@@ -10,15 +10,15 @@ LOGINS = json.loads(Path(__file__).with_name("logins.json").read_text())
 
 # Name, role, region, last location, and its age in minutes.
 MEMBERS = [
-    ("Maya Chen", Role.MANAGER, "Head office", (51.5072, -0.1276), 25),
-    ("Sam Rivera", Role.SALES, "London", (51.5450, -0.0553), 8),
-    ("Priya Nair", Role.SALES, "West Midlands", (52.4862, -1.8904), 14),
-    ("Tom Okafor", Role.SALES, "North West", (53.4808, -2.2426), 41),
-    ("Elena Kowalska", Role.SALES, "South West", (51.4545, -2.5879), 95),
-    ("Daniel Osei", Role.SALES, "Yorkshire", (53.8008, -1.5491), 190),
-    ("Chloé Martin", Role.SALES, "South Coast", (50.9097, -1.4044), 3),
-    ("Omar Haddad", Role.SALES, "East of England", (52.2053, 0.1218), 2900),
-    ("Hannah Brooks", Role.MANAGER, "East Midlands", None, 0),
+    ("Maya Chen", Role.MANAGER, "Head office", (43.6591, -70.2568), 25),
+    ("Sam Rivera", Role.SALES, "Boston", (42.3601, -71.0589), 8),
+    ("Priya Nair", Role.SALES, "Connecticut", (41.7658, -72.6734), 14),
+    ("Tom Okafor", Role.SALES, "Vermont", (44.4759, -73.2121), 41),
+    ("Elena Kowalska", Role.SALES, "Hudson Valley", (42.6526, -73.7562), 95),
+    ("Daniel Osei", Role.SALES, "Maine", (44.8016, -68.7712), 190),
+    ("Chloé Martin", Role.SALES, "Cape Cod", (41.6525, -70.2881), 3),
+    ("Omar Haddad", Role.SALES, "New Hampshire", (43.6406, -72.2520), 2900),
+    ("Hannah Brooks", Role.MANAGER, "Rhode Island", None, 0),
 ]
 
 
@@ -44,9 +44,9 @@ async def seed_users(context: SeedContext) -> None:
     context.members[0].email = LOGINS["managerEmail"]
     context.members[1].email = LOGINS["salespersonEmail"]
 
-    invited_member = build_member(context, "Leo Fischer", Role.SALES, "Wales")
+    invited_member = build_member(context, "Leo Fischer", Role.SALES, "Long Island")
     invited_member.created_at = context.choose_instant(1)
-    inactive_member = build_member(context, "Grace Whitlock", Role.SALES, "North East")
+    inactive_member = build_member(context, "Grace Whitlock", Role.SALES, "New Jersey")
     inactive_member.password_hash = password_hash
     inactive_member.active = False
     context.session.add_all([*context.members, invited_member, inactive_member])

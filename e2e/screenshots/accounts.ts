@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import logins from 'dev/seed/logins.json';
+
 import { MANAGER, PASSWORD, RUN_DIRECTORY } from '../support/run';
 
 export const ACCOUNTS = {

@@ -16,7 +16,7 @@ import {
   SIGNED_OUT_SCENES,
 } from './scenes';
 import { goOffline, runStep } from './steps';
-import { captureVariants } from './variants';
+import { applyFirstVariant, captureVariants } from './variants';
 
 type State = 'loaded' | 'empty' | 'loading' | 'error' | 'offline';
 
@@ -53,14 +53,17 @@ function declareScenes(
       const page = await browser.newPage({
         storageState: isSignedIn ? storageState : undefined,
         permissions: ['geolocation'],
-        geolocation: { latitude: 43.66, longitude: -70.26 },
+        geolocation: { latitude: 42.36, longitude: -71.06 },
       });
       const waitUntilLoaded = trackRequests(page);
       if (state === 'loading') {
         await page.route(isDataRequest, () => {});
       } else if (state === 'error') {
         await page.route(isDataRequest, route => route.fulfill(SERVER_ERROR));
+        // A connected socket triggers a refetch, which shows the skeleton again.
+        await page.routeWebSocket(isDataRequest, () => {});
       }
+      await applyFirstVariant(page);
       await page.goto(storageState.origins[0].origin);
       await page.getByRole('heading').first().waitFor();
       if (state === 'offline') {

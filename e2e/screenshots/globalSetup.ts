@@ -6,10 +6,6 @@ import {
   type Environment,
   runPythonModule,
 } from 'dev/scripts/python';
-import { ApiServer } from '../support/ApiServer';
-import { startPreviewServer } from '../support/previewServer';
-import { getTestEnvironment, TEMPLATE_DATABASE_NAME } from '../support/run';
-import { signIn } from '../support/steps';
 
 import {
   type AccountName,
@@ -17,6 +13,11 @@ import {
   getStorageStatePath,
   isDataRequest,
 } from './accounts';
+import { ApiServer } from '../support/ApiServer';
+import { MailServer } from '../support/MailServer';
+import { startPreviewServer } from '../support/previewServer';
+import { getTestEnvironment, TEMPLATE_DATABASE_NAME } from '../support/run';
+import { signIn } from '../support/steps';
 
 const DATABASE_BUILDERS = {
   demo(environment: Environment) {
@@ -35,10 +36,13 @@ const cleanupFunctions: (() => unknown)[] = [];
 
 /** Starts an API and a preview on a new database. Returns the preview's URL. */
 async function startApp(database: keyof typeof DATABASE_BUILDERS) {
+  const mailServer = new MailServer();
+  await mailServer.start();
+  cleanupFunctions.push(() => mailServer.stop());
   const apiPort = await findFreePort();
   const environment = getTestEnvironment(
     `${TEMPLATE_DATABASE_NAME}_${database}`,
-    { apiPort },
+    { apiPort, smtpPort: mailServer.port },
   );
   cleanupFunctions.push(() =>
     runPythonModule(['database', 'drop'], environment),

@@ -5,11 +5,10 @@ import type { Page } from '@playwright/test';
 import dayjs from 'dayjs';
 import type { ParsedMail } from 'mailparser';
 
+import { captureVariants } from './variants';
 import type { Member } from '../support/apiClient';
 import { test } from '../support/fixtures';
 import { fillFields, pressButton } from '../support/steps';
-
-import { captureVariants } from './variants';
 
 const CUSTOMER_EMAIL = 'dana@harbour.example';
 const STAKEHOLDER_EMAIL = 'ines@clearwater.example';
@@ -82,7 +81,7 @@ test('mail-invite mail-reset mail-export', async ({
   await captureMail(page, 'reset', await mailServer.takeMessage(email));
 
   await sendQuotation(manager);
-  await manager.api.post('/quotations/export', {});
+  await manager.api.post('/quotations/export', { timeZone: 'UTC' });
   await captureMail(page, 'export', await mailServer.takeMessage(email));
 });
 

@@ -14,7 +14,7 @@ import {
 export type Scenes = Record<string, Step[]>;
 
 const ENTRIES = [openTab('Entries')];
-const ENTRY = [...ENTRIES, /Harbour Foods/];
+const ENTRY = [...ENTRIES, /Whitfield|Moreau|Bell/];
 const QUOTES = [openTab('Quotes')];
 const QUOTE = [...QUOTES, /Sent · Opened/];
 const DRAFT = [...QUOTES, /Draft/];
@@ -30,6 +30,11 @@ const COMPANY = ['More', /Company/];
 export const SIGNED_OUT_SCENES: Scenes = {
   'sign-in': [],
   'sign-in-invalid': ['Sign in'],
+  'sign-in-refused': [
+    fillForm({ 'Work e-mail': 'nobody@company.example', Password: 'wrong' }),
+    'Sign in',
+    page => page.getByRole('alert').waitFor(),
+  ],
   'reset-password': ['Forgot password?'],
   'reset-password-code': ['Forgot password?', 'I already have a code'],
   'redeem-invite': ['Use your invite code'],
@@ -74,7 +79,19 @@ export const SALESPERSON_SCENES: Scenes = {
   'account-theme-sheet': ['Account', /Theme/],
   'account-sign-out-sheet': ['Account', /Sign out/],
   'change-password': ['Account', /Change password/],
+  'discard-sheet': [
+    'Account',
+    /Change password/,
+    fillForm({ 'New password': 'unfinished' }),
+    /^(Back|Close)$/,
+    waitForText(/Discard/),
+  ],
   'entries-date-sheet': [...ENTRIES, 'Filter by date'],
+  'entries-range-sheet': [
+    ...ENTRIES,
+    'Filter by date',
+    page => page.getByText('Custom range').click(),
+  ],
   'entries-no-match': [...ENTRIES, enterSearch('zz'), waitForText('No match')],
   'entries-pending': [
     ...ENTRIES,
@@ -105,6 +122,7 @@ export const SALESPERSON_SCENES: Scenes = {
   'quote-send-sheet': [...QUOTE, 'Send again'],
   'quote-builder': DRAFT,
   'quote-builder-item': [...DRAFT, /×/],
+  'quote-builder-delete-sheet': [...DRAFT, 'Delete'],
   'quote-builder-new': ['New quote'],
   'quote-builder-invalid': ['New quote', 'Send'],
   'quote-builder-product-sheet': ['New quote', 'Add item'],
@@ -139,6 +157,10 @@ export const MANAGER_SCENES: Scenes = {
   'entries-review-entry': ['Entries', /Priya Nair/],
   'quotes-review-quote': ['Quotes', /Sent · Accepted/],
   'feedback-review-detail': [...FEEDBACK_REVIEW, /Sparkling/],
+  'feedback-review-status-sheet': [...FEEDBACK_REVIEW, /^Change status: /],
+  'feedback-review-product-sheet': [...FEEDBACK_REVIEW, /^Product: /],
+  'product-new': [...PRODUCTS, 'Add product'],
+  'product-delete-sheet': [...PRODUCTS, /^Annual service/, 'Delete product'],
   'product-edit': [...PRODUCTS, /^Annual service/],
   'product-import': [...PRODUCTS, 'Import price list'],
   'product-import-preview': [
@@ -149,6 +171,12 @@ export const MANAGER_SCENES: Scenes = {
   ],
   'stakeholder-new': [...STAKEHOLDERS, 'Add stakeholder'],
   'stakeholder-edit': [...STAKEHOLDERS, /Greta Nilsson/],
+  'stakeholder-products-sheet': [
+    ...STAKEHOLDERS,
+    /Greta Nilsson/,
+    /Add products/,
+  ],
+  'company-logo-sheet': [...COMPANY, /Add logo/],
   'company-currency-sheet': [...COMPANY, /^Currency: /],
   'file-menu-sheet': [...FILE, 'More actions'],
   'file-edit': [...FILE, 'More actions', /Edit title/],

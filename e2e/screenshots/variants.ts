@@ -17,7 +17,28 @@ const VARIANTS = [
   { name: 'tall-320', colorScheme: 'light', ...SMALL_PHONE, height: 1400 },
 ] as const;
 
-const VARIANT_PATTERN = new RegExp(process.env.VARIANT ?? '');
+const SELECTED_VARIANTS = VARIANTS.filter(({ name }) =>
+  name.match(process.env.VARIANT ?? ''),
+);
+
+type Variant = (typeof VARIANTS)[number];
+
+async function applyVariant(page: Page, variant: Variant) {
+  const { width, height, insets, colorScheme } = variant;
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
+}
+
+/** A toast or a menu keeps the position that it had when it opened. */
+export async function applyFirstVariant(page: Page) {
+  const [variant] = SELECTED_VARIANTS;
+  if (!variant) {
+    throw new Error(`No variant matches VARIANT=${process.env.VARIANT}`);
+  }
+  await applyVariant(page, variant);
+}
 
 /** Takes screenshots until two in succession are equal. */
 async function saveStableScreenshot(page: Page, filePath: string) {
@@ -33,15 +54,11 @@ async function saveStableScreenshot(page: Page, filePath: string) {
 
 /** Saves `page` as `<variant>/<name>.png` for each variant. */
 export async function captureVariants(page: Page, name: string) {
-  const devTools = await page.context().newCDPSession(page);
-  for (const variant of VARIANTS) {
-    if (VARIANT_PATTERN.test(variant.name)) {
-      const { width, height, insets, colorScheme } = variant;
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      await page.setViewportSize({ width, height });
-      await page.emulateMedia({ colorScheme });
-      const filePath = path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`);
-      await saveStableScreenshot(page, filePath);
-    }
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
+  for (const variant of SELECTED_VARIANTS) {
+    await applyVariant(page, variant);
+    const filePath = path.join(OUTPUT_DIRECTORY, variant.name, `${name}.png`);
+    await saveStableScreenshot(page, filePath);
   }
 }

@@ -1,16 +1,21 @@
-const formatsByCurrency = new Map<string, Intl.NumberFormat>();
+const formatsByKey = new Map<string, Intl.NumberFormat>();
 
-/** Formats a decimal string with 2 decimals, which every amount has. */
-export function formatMoney(amount: string, currency: string): string {
+/** Formats a decimal string. A summary may round it with `decimalCount` 0. */
+export function formatMoney(
+  amount: string,
+  currency: string,
+  decimalCount: 0 | 2 = 2,
+): string {
+  const formatKey = `${currency}:${decimalCount}`;
   // Creating a format costs far more than using it.
   const format =
-    formatsByCurrency.get(currency) ??
+    formatsByKey.get(formatKey) ??
     new Intl.NumberFormat(undefined, {
       style: 'currency',
       currency,
-      minimumFractionDigits: 2,
-      maximumFractionDigits: 2,
+      minimumFractionDigits: decimalCount,
+      maximumFractionDigits: decimalCount,
     });
-  formatsByCurrency.set(currency, format);
+  formatsByKey.set(formatKey, format);
   return format.format(Number(amount));
 }

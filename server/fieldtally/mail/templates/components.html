@@ -45,7 +45,7 @@
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin:0 0 20px;table-layout:fixed;font-size:14px;line-height:20px;">
   {% for label, value in rows %}
   <tr>
-    <td width="36%" valign="top" class="divider secondary" style="padding:12px 12px 12px 0;border-bottom:1px solid #E5E7EB;color:#4B5563;">{{ label }}</td>
+    <td width="32%" valign="top" class="divider secondary" style="padding:12px 8px 12px 0;border-bottom:1px solid #E5E7EB;color:#4B5563;">{{ label }}</td>
     <td align="right" valign="top" class="divider primary" style="padding:12px 0;border-bottom:1px solid #E5E7EB;font-weight:600;color:#111827;">{{ value }}</td>
   </tr>
   {% endfor %}

@@ -34,7 +34,7 @@ export function IconButton({
       loading={isLoading}
       disabled={disabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, style]}
+      style={[styles.button, disabled && styles.disabled, style]}
     />
   );
 }
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
     margin: 0,
     borderRadius: radii.full,
   },
+  disabled: { opacity: 0.38 },
 });

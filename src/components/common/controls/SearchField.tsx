@@ -52,7 +52,7 @@ export function SearchField({
 
   return (
     <View style={styles.field}>
-      <Icon name="magnify" color="tertiary" />
+      <Icon name="magnify" size="md" color="tertiary" />
       <TextInput
         role="searchbox"
         aria-label={placeholder}
@@ -87,7 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,

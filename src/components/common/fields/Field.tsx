@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from 'src/components/common/display/Text';
 import {
@@ -67,14 +67,24 @@ export function Field({
   );
 }
 
-/** Lays fields side by side, and stacks them on a narrow screen. */
-export function FieldRow({ children }: { children: ReactNode }) {
+interface FieldRowProps {
+  children: ReactNode;
+  /** The width that each field needs at the default text size. */
+  minWidths?: readonly number[];
+}
+
+/** Lays fields side by side, and stacks them when they do not fit. */
+export function FieldRow({ children, minWidths }: FieldRowProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      {Children.map(
-        children,
-        field => field && <View style={styles.rowItem}>{field}</View>,
-      )}
+      {Children.map(children, (field, index) => {
+        const flexBasis =
+          (minWidths?.[index] ?? MIN_ROW_ITEM_WIDTH) * fontScale;
+        return (
+          field && <View style={[styles.rowItem, { flexBasis }]}>{field}</View>
+        );
+      })}
     </View>
   );
 }
@@ -118,5 +128,5 @@ const styles = StyleSheet.create({
   },
   note: { paddingHorizontal: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  rowItem: { flexGrow: 1, flexBasis: MIN_ROW_ITEM_WIDTH },
+  rowItem: { flexGrow: 1, flexShrink: 1 },
 });

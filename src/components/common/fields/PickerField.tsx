@@ -7,6 +7,8 @@ import { spacing } from 'src/theme';
 
 import { Field, useFieldStyles } from './Field';
 
+const MIN_VALUE_FONT_SCALE = 0.85;
+
 interface PickerFieldProps {
   label: string;
   hint?: string;
@@ -45,6 +47,8 @@ export function PickerField({
         <Text
           variant="body"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={MIN_VALUE_FONT_SCALE}
           style={[fieldStyles.value, !valueText && fieldStyles.placeholder]}
         >
           {text}

@@ -10,6 +10,7 @@ import { countCharacters, formatNumber } from 'src/utils/text';
 import { type BoundFieldProps, Field, useFieldStyles } from './Field';
 
 const MULTILINE_MIN_HEIGHT = 120;
+const COMPACT_MULTILINE_MIN_HEIGHT = 72;
 const COUNTER_THRESHOLD = 0.8;
 
 const VARIANTS = {
@@ -27,6 +28,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
     Omit<TextInputProps, 'value' | 'onChangeText' | 'style' | 'multiline'> {
   /** Selects the keypad, capitalisation and layout. */
   variant?: keyof typeof VARIANTS;
+  /** Starts a `multiline` field two lines high. */
+  isCompact?: boolean;
   /** Shows a counter near this length. The schema enforces it, not the input. */
   characterLimit?: number;
   /** A unit after the value, such as "%". */
@@ -46,6 +49,7 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   hint,
   variant = 'text',
+  isCompact,
   characterLimit,
   suffix,
   onFocus,
@@ -101,6 +105,7 @@ export function TextField<Values extends FieldValues, Output>({
             fieldStyles.value,
             styles.input,
             variant === 'multiline' && styles.multilineInput,
+            isCompact && styles.compactInput,
           ]}
         />
         {suffix ? (
@@ -133,6 +138,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
   },
+  compactInput: { minHeight: COMPACT_MULTILINE_MIN_HEIGHT },
   suffix: { marginRight: spacing.lg },
   revealButton: { marginRight: spacing.xs },
 });

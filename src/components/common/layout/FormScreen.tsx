@@ -7,11 +7,14 @@ import {
 } from 'react-native-keyboard-controller';
 
 import { Banner } from 'src/components/common/feedback/Banner';
-import { spacing } from 'src/theme';
+import { sizes, spacing } from 'src/theme';
 
 import { Screen } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
 import { useBottomInset } from './useBottomInset';
+
+/** Keeps the focused field's error or first suggestion above the keyboard. */
+const FOCUSED_FIELD_CLEARANCE = sizes.row + spacing.lg;
 
 interface FormScreenProps {
   header: ReactNode;
@@ -36,7 +39,7 @@ export function FormScreen({
     <Screen>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight - bottomInset + spacing.xxxl}
+        bottomOffset={footerHeight - bottomInset + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -6,6 +6,8 @@ import { IconButton } from 'src/components/common/controls/IconButton';
 import { Text } from 'src/components/common/display/Text';
 import { sizes, spacing } from 'src/theme';
 
+const MIN_TITLE_FONT_SCALE = 0.7;
+
 interface TabHeaderProps {
   title: string;
   /** A line above the title, which then uses a smaller size. */
@@ -26,6 +28,8 @@ export function TabHeader({ title, caption, actions }: TabHeaderProps) {
           role="heading"
           variant={caption ? 'heading' : 'title'}
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={MIN_TITLE_FONT_SCALE}
         >
           {title}
         </Text>
@@ -86,7 +90,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingTop: spacing.sm,
     paddingLeft: spacing.gutter,
-    paddingRight: spacing.md,
   },
   titles: { flex: 1 },
   side: { flexDirection: 'row', minWidth: sizes.touchTarget },

@@ -65,6 +65,7 @@ export function TabBar({
               variant="micro"
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
               {label}

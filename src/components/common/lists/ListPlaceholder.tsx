@@ -17,7 +17,7 @@ export interface ListPlaceholderProps<Item> {
   onClearFilters?(): void;
 }
 
-/** What a list without rows shows: loading, error, no match or empty. */
+/** What a list without rows shows: loading, error, no match, offline or empty. */
 export function ListPlaceholder<Item>({
   list,
   empty,
@@ -44,6 +44,17 @@ export function ListPlaceholder<Item>({
         action={
           onClearFilters && { label: 'Clear filters', onPress: onClearFilters }
         }
+      />
+    );
+  }
+  if (list.isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="neutral"
+        title="Nothing saved on this phone"
+        message="This list updates as soon as you're connected."
+        action={empty.action}
       />
     );
   }

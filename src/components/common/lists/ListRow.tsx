@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from 'src/components/common/controls/Touchable';
 import { Icon } from 'src/components/common/display/Icon';
 import { Text } from 'src/components/common/display/Text';
-import { sizes, spacing, type TextColor } from 'src/theme';
+import { sizes, spacing, type TextColor, useIsLargeText } from 'src/theme';
 
 interface ListRowProps {
   title: string;
@@ -12,6 +12,8 @@ interface ListRowProps {
   /** A string, or nested `Text` elements. */
   subtitle?: ReactNode;
   subtitleLineCount?: number;
+  /** Ends the subtitle's line, which leaves the full width to the title. */
+  timestamp?: string;
   /** Content below the subtitle, such as badges. */
   footer?: ReactNode;
   leading?: ReactNode;
@@ -30,6 +32,7 @@ export function ListRow({
   titleColor,
   subtitle,
   subtitleLineCount = 1,
+  timestamp,
   footer,
   leading,
   trailing,
@@ -38,22 +41,31 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps) {
+  const titleLineCount = useIsLargeText() ? 2 : 1;
   const contentStyle = [styles.content, !!control && styles.beforeControl];
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="label" color={titleColor} numberOfLines={1}>
+        <Text variant="label" color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text
-            variant="caption"
-            color="tertiary"
-            numberOfLines={subtitleLineCount}
-          >
-            {subtitle}
-          </Text>
+          <View style={styles.subtitleLine}>
+            <Text
+              variant="caption"
+              color="tertiary"
+              numberOfLines={subtitleLineCount}
+              style={styles.texts}
+            >
+              {subtitle}
+            </Text>
+            {timestamp ? (
+              <Text variant="caption" color="secondary">
+                {timestamp}
+              </Text>
+            ) : null}
+          </View>
         ) : null}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
@@ -103,6 +115,7 @@ const styles = StyleSheet.create({
   },
   beforeControl: { paddingRight: spacing.xs },
   texts: { flex: 1 },
+  subtitleLine: { flexDirection: 'row', gap: spacing.sm },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -57,6 +57,12 @@ it('shows a skeleton while loading', async () => {
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
 });
 
+it('does not claim that a list is empty while offline', async () => {
+  await renderComponent(<TestList state={{ items: [], isOffline: true }} />);
+
+  expect(screen.getByText('Nothing saved on this phone')).toBeVisible();
+});
+
 it('shows the empty state without items or filters', async () => {
   await renderComponent(<TestList state={{ items: [] }} />);
 

@@ -79,7 +79,7 @@ export function SheetFrame({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.viewport, { paddingTop: insets.top + spacing.xxxl }]}
+        style={[styles.viewport, { paddingTop: insets.top + sizes.header }]}
       >
         <Animated.View style={[styles.backdrop, fadeStyle]}>
           <Pressable

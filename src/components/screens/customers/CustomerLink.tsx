@@ -45,6 +45,10 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   // The touch target extends into the card's padding.
-  firstLine: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  firstLine: {
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+    paddingVertical: spacing.md,
+  },
   name: { flexShrink: 1 },
 });

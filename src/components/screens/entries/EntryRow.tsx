@@ -27,9 +27,8 @@ export function EntryRow({ entry, showsOwner, showsDay }: EntryRowProps) {
       leading={<IconCircle icon={icon} tone={tone} />}
       title={joinParts(entry.contactName, entry.company)}
       subtitle={showsOwner ? joinParts(entry.ownerName, summary) : summary}
-      trailing={
-        write ? <SyncBadge write={write} /> : formatOccurredAt(entry.occurredAt)
-      }
+      timestamp={write ? undefined : formatOccurredAt(entry.occurredAt)}
+      trailing={write && <SyncBadge write={write} />}
       onPress={() => navigation.navigate('EntryDetail', { entryId: entry.id })}
     />
   );

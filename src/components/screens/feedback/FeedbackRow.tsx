@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Badge, IconCircle, ListRow } from 'src/components/common';
+import { Badge, IconCircle, ListRow, Text } from 'src/components/common';
 import { SyncBadge } from 'src/components/screens/shared/SyncStatus';
 import { useAttachmentUpload, useFeedbackWrite } from 'src/hooks/feedback';
 import type { Feedback } from 'src/networking/feedback';
+import { spacing } from 'src/theme';
 import { formatDay } from 'src/utils/dates';
 import { joinParts } from 'src/utils/text';
 
@@ -33,11 +35,17 @@ export function FeedbackRow({
       subtitle={joinParts(
         showsOwner && feedback.ownerName,
         feedback.productName,
-        feedback.description.replace(/\s+/g, ' '),
       )}
-      subtitleLineCount={2}
       footer={
         <>
+          <Text
+            variant="caption"
+            color="secondary"
+            numberOfLines={2}
+            style={styles.description}
+          >
+            {feedback.description.replace(/\s+/g, ' ')}
+          </Text>
           {write ? (
             <SyncBadge write={write} />
           ) : (
@@ -64,3 +72,7 @@ export function FeedbackRow({
 export function getFeedbackSectionTitle(feedback: Feedback): string {
   return formatDay(feedback.createdAt);
 }
+
+const styles = StyleSheet.create({
+  description: { width: '100%', marginBottom: spacing.xs },
+});

@@ -41,6 +41,7 @@ export function SegmentedControl<Value>({
                 variant="label"
                 color={isSelected ? 'brand' : 'secondary'}
                 numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </Text>
@@ -60,7 +61,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.muted,
   },
-  target: { flexGrow: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

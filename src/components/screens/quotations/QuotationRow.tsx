@@ -6,6 +6,7 @@ import { useQuotationWrite } from 'src/hooks/quotations';
 import { useCurrentUser } from 'src/hooks/services';
 import type { Quotation } from 'src/networking/quotations';
 import { getListedAt } from 'src/offline/resources/quotations';
+import { useIsLargeText } from 'src/theme';
 import { formatDay } from 'src/utils/dates';
 import { formatMoney } from 'src/utils/money';
 import { joinParts } from 'src/utils/text';
@@ -48,6 +49,19 @@ export function QuotationRow({
   const write = useQuotationWrite(quotation.id);
   const isOwner = useCurrentUser().id === quotation.ownerId;
   const isOwnDraft = isOwner && isEditable(quotation);
+  const isLargeText = useIsLargeText();
+  const figures = (
+    <>
+      <Text variant="label" weight="semibold" numberOfLines={1}>
+        {formatMoney(quotation.total, quotation.currency)}
+      </Text>
+      {write ? (
+        <SyncBadge write={write} />
+      ) : (
+        <StatusBadge quotation={quotation} />
+      )}
+    </>
+  );
 
   function openQuotation() {
     // The detail screen explains and resolves a refused write.
@@ -66,18 +80,8 @@ export function QuotationRow({
         showsDay ? formatDay(getListedAt(quotation)) : undefined,
       )}
       subtitleLineCount={2}
-      trailing={
-        <>
-          <Text variant="label" weight="semibold" numberOfLines={1}>
-            {formatMoney(quotation.total, quotation.currency)}
-          </Text>
-          {write ? (
-            <SyncBadge write={write} />
-          ) : (
-            <StatusBadge quotation={quotation} />
-          )}
-        </>
-      }
+      footer={isLargeText && figures}
+      trailing={!isLargeText && figures}
       control={
         hasMenu && (
           <QuotationRowMenu

@@ -25,7 +25,7 @@ export function QuotedThisMonthChips() {
         .filter(quotation => quotation.currency === currency)
         .map(({ total }) => total),
     );
-    const label = `${formatMoney(sum, currency)} quoted this month`;
+    const label = `${formatMoney(sum, currency, 0)} quoted this month`;
     return <HeroChip key={currency} label={label} />;
   });
 }

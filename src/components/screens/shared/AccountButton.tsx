@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, Touchable } from 'src/components/common';
 import { useCurrentUser } from 'src/hooks/services';
-import { sizes } from 'src/theme';
+import { sizes, spacing } from 'src/theme';
 
 export function AccountButton() {
   const navigation = useNavigation();
@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
   target: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    marginRight: spacing.md,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

@@ -76,6 +76,7 @@ function CompanyEditor({ organization }: { organization: Organization }) {
         name="address"
         label={COMPANY_LABELS.address}
         variant="multiline"
+        isCompact
         placeholder="Optional"
         autoComplete="street-address"
         characterLimit={MAX_ADDRESS_LENGTH}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Avatar,
@@ -13,6 +14,7 @@ import { useStakeholderList } from 'src/hooks/stakeholders';
 import { useListFilters } from 'src/hooks/useListFilters';
 import type { Stakeholder } from 'src/networking/stakeholders';
 import type { ScreenProps } from 'src/routes/types';
+import { spacing } from 'src/theme';
 import { formatNumber } from 'src/utils/text';
 
 const NO_FILTERS = { searchText: '' };
@@ -27,18 +29,20 @@ function StakeholderRow({ stakeholder }: { stakeholder: Stakeholder }) {
       title={name}
       subtitle={email}
       footer={
-        <>
-          <Badge
-            label={firstProduct?.name ?? 'No products'}
-            tone={firstProduct ? 'neutral' : 'warning'}
-          />
+        <View style={styles.badges}>
+          <View style={styles.productBadge}>
+            <Badge
+              label={firstProduct?.name ?? 'No products'}
+              tone={firstProduct ? 'neutral' : 'warning'}
+            />
+          </View>
           {products.length > 1 && (
             <Badge
               label={`+${formatNumber(products.length - 1)}`}
               tone="neutral"
             />
           )}
-        </>
+        </View>
       }
       hasChevron
       onPress={() =>
@@ -90,3 +94,8 @@ export function StakeholdersScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  productBadge: { flexShrink: 1 },
+});

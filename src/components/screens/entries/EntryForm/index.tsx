@@ -20,6 +20,9 @@ import { NameFields } from './components/NameFields';
 import { ENTRY_LABELS, MAX_NOTES_LENGTH } from './schema';
 import { type EntryFormParameters, useEntryForm } from './useEntryForm';
 
+const TYPE_FIELD_WIDTH = 152;
+const DATE_FIELD_WIDTH = 194;
+
 interface EntryFormProps {
   entry?: Entry;
   parameters?: EntryFormParameters;
@@ -38,7 +41,7 @@ function EntryForm({ entry, parameters }: EntryFormProps) {
       errorMessage={errorMessage}
     >
       {hasRestoredDraft && <DraftBanner onDiscard={discardDraft} />}
-      <FieldRow>
+      <FieldRow minWidths={[TYPE_FIELD_WIDTH, DATE_FIELD_WIDTH]}>
         <SelectField
           control={control}
           name="type"

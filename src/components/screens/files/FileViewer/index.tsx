@@ -33,7 +33,7 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>) {
         actions={
           state.status === 'loaded' && (
             <IconButton
-              icon="export-variant"
+              icon="share-variant-outline"
               label="Share a copy"
               onPress={() => shareCopy(state.file)}
             />

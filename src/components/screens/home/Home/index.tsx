@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { ScrollScreen, ShortcutRow, TabHeader } from 'src/components/common';
-import { isFollowUpDue } from 'src/components/screens/followUps/followUpStatus';
 import { useFollowUps } from 'src/components/screens/followUps/useFollowUps';
 import { RecentQuotations } from 'src/components/screens/quotations/RecentQuotations';
 import { AccountButton } from 'src/components/screens/shared/AccountButton';
@@ -28,7 +27,7 @@ export function HomeScreen() {
     useMemo(() => ({ ownerId, startAt, endAt }), [ownerId, startAt, endAt]),
     { mode: 'complete' },
   );
-  const followUps = useFollowUps().items;
+  const followUps = useFollowUps();
   const refreshAll = useRefreshAll();
 
   return (
@@ -46,10 +45,7 @@ export function HomeScreen() {
         errorMessage={entries.errorMessage}
         onRetry={refreshAll}
       />
-      <TodayCard
-        entries={entries}
-        dueFollowUpCount={followUps.filter(isFollowUpDue).length}
-      />
+      <TodayCard entries={entries} followUps={followUps} />
       <ShortcutRow
         shortcuts={[
           {
@@ -79,7 +75,7 @@ export function HomeScreen() {
         ]}
       />
       <LocationExplanation />
-      <DueFollowUps followUps={followUps} />
+      <DueFollowUps followUps={followUps.items} />
       <RecentQuotations />
     </ScrollScreen>
   );

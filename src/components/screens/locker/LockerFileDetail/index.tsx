@@ -60,7 +60,11 @@ function LockerFileDetail({ file }: { file: LockerFile }) {
             label="Open"
             onPress={openFile}
           />
-          <Button icon="share-outline" label="Share" onPress={shareFile} />
+          <Button
+            icon="share-variant-outline"
+            label="Share"
+            onPress={shareFile}
+          />
         </ButtonRow>
       }
     >

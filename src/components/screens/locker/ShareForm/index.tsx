@@ -50,12 +50,13 @@ function ShareForm({ file }: { file: LockerFile }) {
         name="message"
         label={SHARE_LABELS.message}
         variant="multiline"
+        isCompact
         placeholder="Optional"
         characterLimit={MAX_MESSAGE_LENGTH}
       />
       <Button
         variant="secondary"
-        icon="export-variant"
+        icon="share-variant-outline"
         label="Share with another app"
         isLoading={sharing.isOpeningShareSheet}
         onPress={sharing.openShareSheet}

@@ -17,7 +17,7 @@ export function ShareHistoryScreen({ route }: ScreenProps<'ShareHistory'>) {
         list={list}
         renderItem={renderShare}
         empty={{
-          icon: 'share-outline',
+          icon: 'share-variant-outline',
           title: 'Not shared yet',
           message: 'Links to this file appear here.',
         }}

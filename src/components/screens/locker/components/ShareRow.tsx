@@ -48,6 +48,7 @@ export function ShareRow({ share }: { share: Share }) {
         control={
           isShareActive(share, now) && (
             <TextLink
+              color="danger"
               label="Revoke"
               accessibilityLabel={`Revoke: ${title}`}
               onPress={() => setIsConfirming(true)}

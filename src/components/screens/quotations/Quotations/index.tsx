@@ -47,7 +47,7 @@ export function QuotationsScreen() {
           icon: 'file-document-plus-outline',
           title: 'No quotations yet',
           message:
-            'Pick products, check the total and e-mail your customer a PDF.',
+            'Pick products, check the total and send your customer a PDF.',
           action: createAction,
         }}
       />

@@ -64,6 +64,7 @@ export function SendSheet(props: DeliveryFormOptions) {
         name="message"
         label={DELIVERY_LABELS.message}
         variant="multiline"
+        isCompact
         placeholder="Thanks for your time today."
         editable={!isSubmitting}
         characterLimit={MAX_MESSAGE_LENGTH}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, OptionSheet } from 'src/components/common';
 import {
@@ -6,6 +7,7 @@ import {
   PERIOD_OPTIONS,
 } from 'src/components/screens/admin/Dashboard/periods';
 import type { PeriodName } from 'src/networking/dashboard';
+import { spacing } from 'src/theme';
 
 interface PeriodChipProps {
   value: PeriodName;
@@ -15,7 +17,7 @@ interface PeriodChipProps {
 export function PeriodChip({ value, onChange }: PeriodChipProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
+    <View style={styles.container}>
       <Chip
         variant="menu"
         label={PERIOD_LABELS[value]}
@@ -30,6 +32,8 @@ export function PeriodChip({ value, onChange }: PeriodChipProps) {
         value={value}
         onChange={onChange}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { marginRight: spacing.md } });

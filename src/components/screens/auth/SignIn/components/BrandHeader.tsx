@@ -16,7 +16,7 @@ export function BrandHeader() {
         Fieldtally
       </Text>
       <Text variant="body" color="onHeroMuted">
-        Every visit, quote and follow-up,{'\n'}in your pocket.
+        {'Every visit, quote and follow-up, in\u00A0your\u00A0pocket.'}
       </Text>
     </HeroCard>
   );

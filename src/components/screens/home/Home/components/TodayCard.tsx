@@ -1,6 +1,10 @@
 import { View } from 'react-native';
 
 import { HeroCard, HeroChip, HeroChipRow, Text } from 'src/components/common';
+import {
+  type FollowUp,
+  isFollowUpDue,
+} from 'src/components/screens/followUps/followUpStatus';
 import { countEntriesPerDay } from 'src/components/screens/home/Home/homeSummary';
 import { QuotedThisMonthChips } from 'src/components/screens/quotations/QuotedThisMonthChips';
 import type { Entry } from 'src/networking/entries';
@@ -34,13 +38,19 @@ function DayBars({ counts }: { counts: readonly number[] }) {
 interface TodayCardProps {
   /** The user's entries of the last seven days. */
   entries: ListState<Entry>;
-  dueFollowUpCount: number;
+  followUps: ListState<FollowUp>;
 }
 
-export function TodayCard({ entries, dueFollowUpCount }: TodayCardProps) {
+/** A list that is loading or has failed has no rows, which is not a count of 0. */
+function isCountKnown({ items, isLoading, errorMessage }: ListState<unknown>) {
+  return items.length > 0 || !(isLoading || errorMessage);
+}
+
+export function TodayCard({ entries, followUps }: TodayCardProps) {
   const styles = useStyles();
   const counts = countEntriesPerDay(entries.items);
   const todayCount = counts.at(-1) ?? 0;
+  const dueCount = followUps.items.filter(isFollowUpDue).length;
   return (
     <HeroCard overline="Today">
       <View style={styles.summary}>
@@ -50,7 +60,7 @@ export function TodayCard({ entries, dueFollowUpCount }: TodayCardProps) {
           style={styles.count}
         >
           <Text variant="display" color="onHero">
-            {entries.isLoading ? '–' : formatNumber(todayCount)}
+            {isCountKnown(entries) ? formatNumber(todayCount) : '–'}
           </Text>
           <Text variant="body" weight="medium" color="onHero">
             {pluralizeNoun(todayCount, 'entry', 'entries')}
@@ -59,7 +69,9 @@ export function TodayCard({ entries, dueFollowUpCount }: TodayCardProps) {
         <DayBars counts={counts} />
       </View>
       <HeroChipRow>
-        <HeroChip label={`${formatCount(dueFollowUpCount, 'follow-up')} due`} />
+        {isCountKnown(followUps) && (
+          <HeroChip label={`${formatCount(dueCount, 'follow-up')} due`} />
+        )}
         <QuotedThisMonthChips />
       </HeroChipRow>
     </HeroCard>

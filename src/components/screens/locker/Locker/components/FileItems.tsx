@@ -51,7 +51,7 @@ export function FileRow({ file }: { file: LockerFile }) {
       title={file.title}
       subtitle={joinParts(getTypeLabel(file), getCaption(file))}
       leading={<FileCover file={file} isCompact style={styles.thumbnail} />}
-      trailing={formatDay(file.createdAt)}
+      timestamp={formatDay(file.createdAt)}
       onPress={useOpenDetail(file)}
     />
   );

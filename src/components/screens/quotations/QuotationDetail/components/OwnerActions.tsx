@@ -25,7 +25,7 @@ export function OwnerActions({ quotation, onOpen }: OwnerActionsProps) {
     return (
       <Banner
         tone="danger"
-        message="Not delivered. Check the address and retry."
+        message="Not delivered. Retry below, or withdraw it."
         action={{ label: 'Withdraw', onPress: () => onOpen('withdraw') }}
       />
     );

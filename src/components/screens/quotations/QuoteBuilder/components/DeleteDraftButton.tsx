@@ -17,6 +17,7 @@ export function DeleteDraftButton({ draft, onDelete }: DeleteDraftButtonProps) {
     <>
       <IconButton
         icon="trash-can-outline"
+        color="danger"
         label="Delete"
         onPress={() => setIsConfirming(true)}
       />

@@ -60,6 +60,7 @@ export function ItemFields({
         name={`items.${index}.description`}
         label={ITEM_LABELS.description}
         variant="multiline"
+        isCompact
         placeholder="The first line is the item's title"
         characterLimit={MAX_DESCRIPTION_LENGTH}
       />

@@ -47,6 +47,7 @@ export function TermsSection({ control, timeZone }: TermsSectionProps) {
         name="notes"
         label={QUOTE_LABELS.notes}
         variant="multiline"
+        isCompact
         placeholder="Delivery, payment or anything you agreed"
         characterLimit={MAX_NOTES_LENGTH}
       />

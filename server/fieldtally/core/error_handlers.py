@@ -97,6 +97,7 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(ConnectionError)(handle_outage)
+    app.exception_handler(TimeoutError)(handle_outage)
     app.exception_handler(exc.TimeoutError)(handle_outage)
     app.exception_handler(exc.DBAPIError)(handle_database_error)
     app.exception_handler(Exception)(handle_unexpected_error)

@@ -12,6 +12,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fieldtally.core.database import SessionFactory, create_session_factory, open_engine
 from fieldtally.core.settings import Settings
 
+# Without it, a query on a connection that the network dropped silently holds its pool slot.
+COMMAND_TIMEOUT_SECONDS = 30
+
 
 @dataclass(frozen=True)
 class Resources:
@@ -23,7 +26,7 @@ class Resources:
 
 @asynccontextmanager
 async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
-    async with open_engine(settings) as engine:
+    async with open_engine(settings, COMMAND_TIMEOUT_SECONDS) as engine:
         yield Resources(settings, create_session_factory(engine))
 
 

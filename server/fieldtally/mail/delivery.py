@@ -74,7 +74,7 @@ async def deliver_message(resources: Resources, message: OutboxMessage) -> None:
             async with resources.session_factory.begin() as session:
                 await record_attempt(session, message, status)
             return
-        except (ConnectionError, SQLAlchemyError) as error:
+        except (OSError, SQLAlchemyError) as error:
             if message.next_attempt_at is None or message.next_attempt_at <= get_current_time():
                 raise
             logger.warning("Cannot record message %s as %s: %r", message.id, status, error)

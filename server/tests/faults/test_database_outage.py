@@ -3,10 +3,13 @@
 import asyncio
 from itertools import chain
 
+import httpx
 import pytest
 
+from fieldtally.core import resources as resources_module
 from fieldtally.core.resources import open_resources
 from fieldtally.mail.delivery import deliver_messages
+from fieldtally.main import create_app
 from tests.auth.factories import issue_access_token
 from tests.entries.factories import build_entry_body, build_entry_path
 from tests.mail.factories import create_message, expire_backoffs
@@ -22,6 +25,11 @@ CLIENT_COUNT = 10
 async def client(start_api, proxied_environment):
     client, _process = await start_api(proxied_environment)
     return client
+
+
+@pytest.fixture
+def proxied_settings(settings, proxied_environment):
+    return settings.model_copy(update={"database_url": proxied_environment["DATABASE_URL"]})
 
 
 @pytest.fixture
@@ -76,6 +84,25 @@ async def test_live_updates_resume(interrupted_saves, client, resources, manager
         assert await receive_event(socket) == {"type": "entry.created", "id": entry["id"]}
 
 
+async def test_silently_dropped_connection_is_replaced(
+    proxied_settings, database_proxy, monkeypatch
+):
+    monkeypatch.setattr(resources_module, "COMMAND_TIMEOUT_SECONDS", 2)
+    app = create_app(proxied_settings)
+
+    async with (
+        app.router.lifespan_context(app),
+        httpx.AsyncClient(
+            transport=httpx.ASGITransport(app), base_url="http://localhost"
+        ) as client,
+    ):
+        await client.get("/health")
+        database_proxy.stall_connections()
+        status_codes = [(await client.get("/health")).status_code for _ in range(2)]
+
+    assert status_codes == [503, 200]
+
+
 async def test_worker_resumes_delivery(
     proxied_environment, redis_environment, database_proxy, session, settings, inbox
 ):
@@ -90,13 +117,12 @@ async def test_worker_resumes_delivery(
 
 
 async def test_message_accepted_during_an_outage_is_not_repeated(
-    proxied_environment, database_proxy, session, settings, resources, inbox
+    proxied_settings, database_proxy, session, settings, resources, inbox
 ):
     await create_message(session, settings)
     inbox.on_message = database_proxy.cut_connections
-    changes = {"database_url": proxied_environment["DATABASE_URL"]}
 
-    async with open_resources(settings.model_copy(update=changes)) as proxied_resources:
+    async with open_resources(proxied_settings) as proxied_resources:
         delivery = asyncio.create_task(deliver_messages(proxied_resources))
         await wait_until(lambda: database_proxy.refused_count or delivery.done())
         database_proxy.restore_connections()

@@ -28,12 +28,19 @@ CHECKS = [
     "content_type_conformance",
     "response_schema_conformance",
 ]
-EXISTING_ID_PROBABILITY = 0.8
-BODY_REFERENCES = {
+# These run in a second pass, so that the other operations find their records.
+DESTRUCTIVE_OPERATIONS = "^DELETE |/withdraw$"
+DICTIONARY_PROBABILITY = 0.8
+# Valid values that the schema cannot describe.
+CONSTANT_DICTIONARIES = {"currencies": ["USD", "JPY"], "zones": ["UTC", "Pacific/Kiritimati"]}
+DICTIONARIES_BY_PARAMETER = {
+    "body.attachmentId": "files",
+    "body.currency": "currencies",
     "body.productId": "products",
     "body.productIds[*]": "products",
     "body.storageId": "files",
-    "body.attachmentId": "files",
+    "body.timeZone": "zones",
+    "query.timeZone": "zones",
 }
 
 
@@ -55,20 +62,22 @@ async def create_records(session, user, client):
     }
 
 
-def format_binding(parameter, resource):
-    return f'"{parameter}" = {{dictionary = "{resource}", probability = {EXISTING_ID_PROBABILITY}}}'
+def format_binding(parameter, name):
+    return f'"{parameter}" = {{dictionary = "{name}", probability = {DICTIONARY_PROBABILITY}}}'
 
 
 def build_configuration(ids_by_resource):
     """Return a schemathesis.toml that makes most requests name existing records."""
-    lines = ["[parameters]", *(format_binding(*item) for item in BODY_REFERENCES.items())]
-    for resource, ids in ids_by_resource.items():
+    lines = ["[parameters]", *(format_binding(*item) for item in DICTIONARIES_BY_PARAMETER.items())]
+    for name, values in (CONSTANT_DICTIONARIES | ids_by_resource).items():
+        lines += [f"[dictionaries.{name}]", f"values = {json.dumps(values, default=str)}"]
+    for resource in ids_by_resource:
         parameter = "path.storageId" if resource == "files" else "path.id"
         lines += [
-            f"[dictionaries.{resource}]",
-            f"values = {json.dumps(ids, default=str)}",
             "[[operations]]",
             f'include-path-regex = "^/{resource}/[{{]"',
+            # These take new ids, because a sent quotation and submitted feedback are read-only.
+            'exclude-operation-id = ["saveQuotation", "submitFeedback"]',
             f"parameters = {{{format_binding(parameter, resource)}}}",
         ]
     return "\n".join(lines)
@@ -84,16 +93,18 @@ async def test_every_response_is_declared_and_none_is_a_server_error(
     access_token = await issue_access_token(resources, user, lifetime=timedelta(days=1))
 
     async with run_api_process(environment, stdout=DEVNULL) as (url, _process):
-        exit_status, report = await run_to_completion(
-            {"NO_PROXY": "127.0.0.1"},
-            "schemathesis.cli",
-            "run",
-            f"{url}/openapi.json",
-            f"--header=Authorization: Bearer {access_token}",
-            f"--checks={','.join(CHECKS)}",
-            "--suppress-health-check=all",
-            *OPTIONS.split(),
-            cwd=tmp_path,
-        )
+        for selection in ("exclude", "include"):
+            exit_status, report = await run_to_completion(
+                {"NO_PROXY": "127.0.0.1"},
+                "schemathesis.cli",
+                "run",
+                f"{url}/openapi.json",
+                f"--{selection}-name-regex={DESTRUCTIVE_OPERATIONS}",
+                f"--header=Authorization: Bearer {access_token}",
+                f"--checks={','.join(CHECKS)}",
+                "--suppress-health-check=all",
+                *OPTIONS.split(),
+                cwd=tmp_path,
+            )
 
-    assert exit_status == 0, report
+            assert exit_status == 0, report

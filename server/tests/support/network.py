@@ -31,6 +31,11 @@ class TcpProxy:
         for writer in self.writers:
             writer.transport.abort()
 
+    def stall_connections(self):
+        """Stop forwarding on the open connections without closing them."""
+        for writer in self.writers:
+            writer.transport.pause_reading()
+
     def restore_connections(self):
         self.is_cut = False
 

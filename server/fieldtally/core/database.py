@@ -15,6 +15,7 @@ from sqlalchemy.ext.asyncio import (
 )
 
 from fieldtally.core.errors import FieldErrorCode, InvalidFieldsError
+from fieldtally.core.pool import FifoPool
 from fieldtally.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -56,6 +57,7 @@ async def open_engine(
     engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(connect_database, settings.database_url, command_timeout_seconds),
+        poolclass=FifoPool,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

@@ -14,12 +14,12 @@ import { runPythonModule } from 'dev/scripts/python';
 import { addMember, logIn, type Member, type MemberDetails } from './apiClient';
 import { ApiServer } from './ApiServer';
 import { MailServer } from './MailServer';
+import { startPreviewServer } from './previewServer';
 import {
   getTestEnvironment,
   MANAGER,
   TEMPLATE_DATABASE_NAME,
 } from './run';
-import { startPreviewServer } from './previewServer';
 import { signIn } from './steps';
 
 interface Fixtures {

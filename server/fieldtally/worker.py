@@ -55,6 +55,9 @@ def create_worker(settings: Settings) -> Celery:
         beat_scheduler="celery.beat:Scheduler",
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        # The next run replaces a lost one. With emulated acknowledgements, Kombu raises an
+        # AttributeError that ends the worker if Redis goes down while runs are queued.
+        broker_transport_options={"ack_emulation": False},
         task_default_queue="fieldtally",
         task_ignore_result=True,
     )

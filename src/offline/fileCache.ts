@@ -19,7 +19,7 @@ type CacheName = keyof typeof MAX_BYTES_BY_CACHE;
 type CachePlatform = Pick<Platform, 'storage' | 'fileSystem'>;
 type CacheEntry = Pick<LocalFile, 'path' | 'sizeBytes'>;
 
-export interface FileCache {
+interface FileCache {
   /** Returns the cached copy of `file`, after downloading it if necessary. */
   loadFile(file: RemoteFile, options?: TransferOptions): Promise<LocalFile>;
   removeFile(file: RemoteFile): Promise<void>;

@@ -12,7 +12,7 @@ import { getBackoffDelayMs } from 'src/utils/backoff';
 
 import type { Identified } from './resource';
 
-export interface Refusal {
+interface Refusal {
   code: ApiErrorCode;
   fields: FieldErrors;
 }

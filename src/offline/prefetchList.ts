@@ -67,6 +67,8 @@ export async function prefetchList<
       queryKey,
       queryFn: ({ signal }) => fetchList(context, resource, filters, signal),
       staleTime: 0,
+      // An equal response counts as new data, so that its time is persisted.
+      structuralSharing: false,
     });
   }
 }

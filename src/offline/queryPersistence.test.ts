@@ -103,3 +103,24 @@ it('writes nothing after the cache was erased', async () => {
 
   expect(values.size).toBe(0);
 });
+
+it('writes nothing for a refetch that changes no data', async () => {
+  await saveCache(client => client.setQueryData(PREFETCHED_KEY, LIST));
+  const storedJson = values.get('queryCache');
+  jest.advanceTimersByTime(1_000);
+
+  await saveCache(client =>
+    client.prefetchQuery({ queryKey: PREFETCHED_KEY, queryFn: () => LIST }),
+  );
+
+  expect(values.get('queryCache')).toBe(storedJson);
+});
+
+it('stores the removal of a restored query', async () => {
+  await saveCache(client => client.setQueryData(PREFETCHED_KEY, LIST));
+
+  await saveCache(client => client.removeQueries());
+
+  const { queryClient } = await openCache();
+  expect(queryClient.getQueryData(PREFETCHED_KEY)).toBeUndefined();
+});

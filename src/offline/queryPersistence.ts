@@ -1,9 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStorage, Unsubscribe } from 'src/platform';
@@ -70,7 +70,29 @@ function serializeBoundedCache(cache: PersistedClient): string {
   });
 }
 
-/** Restores the cache of `userId`, then saves it after every change. */
+function getPersistedData(query: Query): unknown {
+  return query.gcTime > 0 ? query.state.data : undefined;
+}
+
+/** Ignores the start of a fetch, and a response that equals the cached data. */
+function subscribeToDataChanges(
+  queryClient: QueryClient,
+  listener: () => void,
+): Unsubscribe {
+  const cache = queryClient.getQueryCache();
+  const knownData = new WeakMap(
+    cache.getAll().map(query => [query, getPersistedData(query)]),
+  );
+  return cache.subscribe(({ type, query }) => {
+    const data = type === 'removed' ? undefined : getPersistedData(query);
+    if (data !== knownData.get(query)) {
+      knownData.set(query, data);
+      listener();
+    }
+  });
+}
+
+/** Restores the cache of `userId`, then saves it whenever its data changes. */
 export async function persistQueryCache(
   queryClient: QueryClient,
   storage: KeyValueStorage,
@@ -96,14 +118,15 @@ export async function persistQueryCache(
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(
     () => undefined,
   );
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateMutation: () => false,
-      shouldDehydrateQuery: query =>
-        query.state.data !== undefined && query.gcTime > 0,
-    },
-  });
+  const unsubscribe = subscribeToDataChanges(queryClient, () =>
+    persistQueryClientSave({
+      ...options,
+      dehydrateOptions: {
+        shouldDehydrateMutation: () => false,
+        shouldDehydrateQuery: query => getPersistedData(query) !== undefined,
+      },
+    }),
+  );
   return () => {
     isSaving = false;
     unsubscribe();

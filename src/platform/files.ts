@@ -15,7 +15,7 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-export type MediaKind = 'photo' | 'video';
+type MediaKind = 'photo' | 'video';
 
 /**
  * Each method copies the selection into `cache/picked/` and resolves to `null`

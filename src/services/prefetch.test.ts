@@ -4,6 +4,7 @@ import { buildEntry, buildManager, buildUser } from 'dev/testing/factories';
 import { startSession } from 'dev/testing/startSession';
 import { readCachedRecords, storeRecord } from 'src/offline/recordCache';
 import { entryResource } from 'src/offline/resources/entries';
+import { userResource } from 'src/offline/resources/users';
 
 import { prefetchOfflineData } from './prefetch';
 
@@ -20,7 +21,7 @@ async function startWithEntry(owner, entry) {
   const phone = await startSession(owner, ({ api }) =>
     api.records.entries.save(entry),
   );
-  await prefetchOfflineData(phone.session, owner.id);
+  await prefetchOfflineData(phone.session, owner);
   storeRecord(phone.session.queryClient, entryResource, entry);
   return phone;
 }
@@ -34,7 +35,7 @@ it('downloads nothing again right after a refetch of all queries', async () => {
   const { api, session } = await startWithEntry(user, buildEntry(user));
   await session.queryClient.invalidateQueries();
 
-  await prefetchOfflineData(session, user.id);
+  await prefetchOfflineData(session, user);
 
   expect(api.getRequests('GET /locker-files')).toHaveLength(1);
 });
@@ -45,7 +46,7 @@ it('drops a record whose deletion the socket did not report', async () => {
   api.records.entries.delete(entry.id);
   advanceClock(HOUR_MS);
 
-  await prefetchOfflineData(session, user.id);
+  await prefetchOfflineData(session, user);
 
   expect(listCachedIds(session)).toEqual([]);
 });
@@ -55,7 +56,7 @@ it('keeps a record that is older than the prefetched days', async () => {
   const { session } = await startWithEntry(user, entry);
   advanceClock(HOUR_MS);
 
-  await prefetchOfflineData(session, user.id);
+  await prefetchOfflineData(session, user);
 
   expect(listCachedIds(session)).toEqual([entry.id]);
 });
@@ -68,7 +69,7 @@ it('ignores a response that predates a synced write', async () => {
     .spyOn(entryResource, 'fetchPage')
     .mockImplementation(() => new Promise(resolve => responders.push(resolve)));
   advanceClock(HOUR_MS);
-  const prefetch = prefetchOfflineData(session, user.id);
+  const prefetch = prefetchOfflineData(session, user);
   await waitFor(() => expect(responders).toHaveLength(2));
   fetchPage.mockRestore();
   const { outbox } = session.collections.entries;
@@ -90,3 +91,17 @@ it("drops the team's records when a manager is demoted", async () => {
 
   await waitFor(() => expect(listCachedIds(session)).toEqual([]));
 });
+
+it.each([
+  ['a manager', buildManager(), 1],
+  ['a salesperson', user, 0],
+])(
+  'prefetches the team only if %s may list it',
+  async (_label, owner, expectedCount) => {
+    const { session } = await startWithEntry(owner, buildEntry(owner));
+
+    const team = readCachedRecords(session.queryClient, userResource);
+
+    expect(team.size).toBe(expectedCount);
+  },
+);

@@ -33,6 +33,7 @@ interface SessionOptions {
   platform: Platform;
   transport: ApiClient;
   credentials: Credentials;
+  getUser(): User | null;
   onUserLoaded(user: User): void;
   onSessionExpired(reason: SessionEndReason): void;
 }
@@ -77,6 +78,7 @@ export async function openSession({
   platform,
   transport,
   credentials,
+  getUser,
   onUserLoaded,
   onSessionExpired,
 }: SessionOptions): Promise<Session> {
@@ -116,10 +118,11 @@ export async function openSession({
   let isClosed = false;
 
   /** Writes go first, so that the prefetched lists include them. */
-  async function exchangeOfflineData(): Promise<void> {
+  async function syncOfflineData(): Promise<void> {
     await Promise.all(outboxes.map(outbox => outbox.flushWrites()));
-    if (!isClosed) {
-      await prefetchOfflineData({ client, queryClient }, userId);
+    const user = getUser();
+    if (user && !isClosed) {
+      await prefetchOfflineData({ client, queryClient }, user);
     }
   }
 
@@ -137,7 +140,7 @@ export async function openSession({
     }
     if (isForeground && isOnline) {
       liveUpdates.startUpdates();
-      exchangeOfflineData();
+      syncOfflineData();
     }
   }
 
@@ -156,7 +159,7 @@ export async function openSession({
     },
     reloadRecords() {
       queryClient.resetQueries();
-      exchangeOfflineData();
+      syncOfflineData();
     },
     closeSession() {
       isClosed = true;

@@ -57,6 +57,7 @@ export function createSessionManager(
       platform,
       transport,
       credentials,
+      getUser: () => accountStore.getState().user,
       onUserLoaded: user => isCurrent() && updateUser(user),
       onSessionExpired: reason => isCurrent() && endSession(reason),
     });

@@ -1,4 +1,3 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import {
@@ -8,14 +7,12 @@ import {
   notifyStakeholders,
   updateFeedback,
 } from 'src/networking/feedback';
-import type { ApiClient } from 'src/networking/transport';
 import type {
   ActiveUpload,
   AttachmentStore,
 } from 'src/offline/feedback/attachmentStore';
 import { createFormDraft } from 'src/offline/formDrafts';
 import type { QueuedWrite } from 'src/offline/outbox';
-import { storeRecord } from 'src/offline/recordCache';
 import { feedbackResource } from 'src/offline/resources/feedback';
 import { usePlatform } from 'src/platform';
 import type { ListState } from 'src/utils/listState';
@@ -27,8 +24,7 @@ import {
   useQueuedWrite,
 } from './collections';
 import { useCurrentUser, useSession } from './services';
-
-type FeedbackMutation<Input> = UseMutationResult<Feedback, Error, Input>;
+import { type RecordMutation, useRecordMutation } from './useRecordMutation';
 
 /** Memoize `filters`. */
 export function useFeedbackList(filters: FeedbackFilters): ListState<Feedback> {
@@ -88,25 +84,15 @@ export function useFeedbackActions(): FeedbackActions {
   };
 }
 
-function useFeedbackMutation<Input>(
-  sendWrite: (client: ApiClient, input: Input) => Promise<Feedback>,
-): FeedbackMutation<Input> {
-  const { client, queryClient } = useSession();
-  return useMutation({
-    mutationFn: (input: Input) => sendWrite(client, input),
-    onSuccess: feedback => storeRecord(queryClient, feedbackResource, feedback),
-  });
-}
-
 export function useSetFeedbackStatus(
   feedbackId: string,
-): FeedbackMutation<FeedbackStatus> {
-  return useFeedbackMutation((client, status) =>
+): RecordMutation<Feedback, FeedbackStatus> {
+  return useRecordMutation(feedbackResource, (client, status) =>
     updateFeedback(client, feedbackId, { status }),
   );
 }
 
 /** The mutation's input is the feedback id. */
-export function useNotifyStakeholders(): FeedbackMutation<string> {
-  return useFeedbackMutation(notifyStakeholders);
+export function useNotifyStakeholders(): RecordMutation<Feedback, string> {
+  return useRecordMutation(feedbackResource, notifyStakeholders);
 }

@@ -19,6 +19,7 @@ import type { ListState } from 'src/utils/listState';
 import type { RecordState } from 'src/utils/recordState';
 
 import { useServices, useSession } from './services';
+import { type RecordMutation, useRecordMutation } from './useRecordMutation';
 import { useResourceList } from './useResourceList';
 import { useResourceRecord } from './useResourceRecord';
 
@@ -49,13 +50,10 @@ export function useLockerLayout(): {
 
 export function useUpdateLockerFile(
   fileId: string,
-): UseMutationResult<LockerFile, Error, LockerFileDetails> {
-  const { client, queryClient } = useSession();
-  return useMutation({
-    mutationFn: (details: LockerFileDetails) =>
-      updateLockerFile(client, fileId, details),
-    onSuccess: file => storeRecord(queryClient, lockerResource, file),
-  });
+): RecordMutation<LockerFile, LockerFileDetails> {
+  return useRecordMutation(lockerResource, (client, details) =>
+    updateLockerFile(client, fileId, details),
+  );
 }
 
 export function useDeleteLockerFile(

@@ -5,7 +5,6 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getErrorMessage } from 'src/networking/errorMessages';
 import {
   applyImport,
   createProduct,
@@ -30,7 +29,8 @@ import type { ListState } from 'src/utils/listState';
 import type { RecordState } from 'src/utils/recordState';
 import { createStaticList } from 'src/utils/staticList';
 
-import { useIsOnline, useSession } from './services';
+import { useSession } from './services';
+import { useLoadStatus } from './useLoadStatus';
 import { useQueryRecord } from './useQueryRecord';
 
 /** Lists products by name from the phone's copy of the catalog. */
@@ -38,25 +38,13 @@ export function useProductList({
   searchText,
   active,
 }: ProductFilters = {}): ListState<Product> {
-  const isOnline = useIsOnline();
-  const { data, error, isPending, refetch } = useQuery(
-    createCatalogQuery(useSession()),
-  );
+  const query = useQuery(createCatalogQuery(useSession()));
+  const { data } = query;
   const items = useMemo(
     () => filterProducts(data?.products ?? [], { searchText, active }),
     [data?.products, searchText, active],
   );
-  return {
-    ...createStaticList(items),
-    isLoading: isOnline && isPending,
-    errorMessage: isOnline && error ? getErrorMessage(error) : null,
-    isOffline: !isOnline,
-    async refresh() {
-      if (isOnline) {
-        await refetch();
-      }
-    },
-  };
+  return { ...createStaticList(items), ...useLoadStatus(query) };
 }
 
 export function useProduct(productId: string): RecordState<Product> {

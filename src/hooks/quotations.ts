@@ -13,7 +13,6 @@ import {
   type QuotationFilters,
   withdrawQuotation,
 } from 'src/networking/quotations';
-import type { ApiClient } from 'src/networking/transport';
 import { saveRevision } from 'src/offline/collection';
 import type { QueuedWrite } from 'src/offline/outbox';
 import { storeRecord } from 'src/offline/recordCache';
@@ -32,6 +31,7 @@ import {
   useQueuedWrite,
 } from './collections';
 import { useSession } from './services';
+import { type RecordMutation, useRecordMutation } from './useRecordMutation';
 import type { ListOptions } from './useResourceList';
 
 /** Memoize `filters`. */
@@ -54,7 +54,7 @@ export function useQuotationWrite(
 }
 
 interface QuotationActions {
-  /** Returns the draft as queued. Its id changes when the old one is spent. */
+  /** Returns the draft as queued. Its id is new if it was sent or deleted. */
   saveDraft(draft: Quotation): Quotation;
   deleteDraft(draft: Quotation): void;
   discardWrite(quotationId: string): void;
@@ -110,31 +110,17 @@ export function useDuplicateQuotation(
   });
 }
 
-function useQuotationMutation<Input>(
-  sendWrite: (client: ApiClient, input: Input) => Promise<Quotation>,
-): UseMutationResult<Quotation, Error, Input> {
-  const { client, queryClient } = useSession();
-  return useMutation({
-    mutationFn: (input: Input) => sendWrite(client, input),
-    onSuccess: record => storeRecord(queryClient, quotationResource, record),
-  });
-}
-
 export function useRecordOutcome(
   quotationId: string,
-): UseMutationResult<Quotation, Error, OutcomeWrite> {
-  return useQuotationMutation((client, outcome) =>
+): RecordMutation<Quotation, OutcomeWrite> {
+  return useRecordMutation(quotationResource, (client, outcome) =>
     putOutcome(client, quotationId, outcome),
   );
 }
 
 /** The mutation's input is the quotation id. */
-export function useWithdrawQuotation(): UseMutationResult<
-  Quotation,
-  Error,
-  string
-> {
-  return useQuotationMutation(withdrawQuotation);
+export function useWithdrawQuotation(): RecordMutation<Quotation, string> {
+  return useRecordMutation(quotationResource, withdrawQuotation);
 }
 
 /** Hands the PDF to the phone's share sheet, from the cache when it is there. */

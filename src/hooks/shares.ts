@@ -12,6 +12,7 @@ import { shareResource } from 'src/offline/resources/shares';
 import type { ListState } from 'src/utils/listState';
 
 import { useSession } from './services';
+import { type RecordMutation, useRecordMutation } from './useRecordMutation';
 import { useResourceList } from './useResourceList';
 
 export function useShareList(storageId: string): ListState<Share> {
@@ -33,12 +34,8 @@ export function useCreateShare(
   });
 }
 
-export function useRevokeShare(
-  shareId: string,
-): UseMutationResult<Share, Error, void> {
-  const { client, queryClient } = useSession();
-  return useMutation({
-    mutationFn: () => revokeShare(client, shareId),
-    onSuccess: share => storeRecord(queryClient, shareResource, share),
-  });
+export function useRevokeShare(shareId: string): RecordMutation<Share, void> {
+  return useRecordMutation(shareResource, client =>
+    revokeShare(client, shareId),
+  );
 }

@@ -1,25 +1,21 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import {
-  getErrorCodeMessage,
-  getErrorMessage,
-} from 'src/networking/errorMessages';
+import { getErrorCodeMessage } from 'src/networking/errorMessages';
+import { hasErrorCode } from 'src/networking/errors';
 import type { RecordState } from 'src/utils/recordState';
 
-import { useIsOnline } from './services';
+import { useLoadStatus } from './useLoadStatus';
 
-/** Describes `query`, whose data always exists on the server, as a record. */
-export function useQueryRecord<Item>({
-  data,
-  error,
-  refetch,
-}: UseQueryResult<Item>): RecordState<Item> {
-  const isOnline = useIsOnline();
-  const onlineMessage = error ? getErrorMessage(error) : null;
+/** Describes the data of `query` as a record. */
+export function useQueryRecord<Item>(
+  query: UseQueryResult<Item>,
+): RecordState<Item> {
+  const { error, errorMessage, isOffline, refresh } = useLoadStatus(query);
+  const isMissing = hasErrorCode(error, 'not_found', 'deleted');
   return {
-    record: data,
-    isMissing: false,
-    errorMessage: isOnline ? onlineMessage : getErrorCodeMessage('offline'),
-    retry: () => refetch(),
+    record: isMissing ? undefined : query.data,
+    isMissing,
+    errorMessage: isOffline ? getErrorCodeMessage('offline') : errorMessage,
+    retry: refresh,
   };
 }

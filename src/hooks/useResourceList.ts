@@ -1,7 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getErrorMessage } from 'src/networking/errorMessages';
 import { mergeWrites } from 'src/offline/mergeWrites';
 import type { QueuedWrite } from 'src/offline/outbox';
 import { getListItems, readCachedRecords } from 'src/offline/recordCache';
@@ -9,7 +8,8 @@ import { fetchAllPages, getListKey } from 'src/offline/recordQueries';
 import type { Identified, Resource } from 'src/offline/resource';
 import type { ListState } from 'src/utils/listState';
 
-import { useIsOnline, useSession } from './services';
+import { useSession } from './services';
+import { useLoadStatus } from './useLoadStatus';
 
 export interface ListOptions {
   /** `complete` loads every page at once. Use it only for bounded lists. */
@@ -32,7 +32,6 @@ export function useResourceList<
   writes: readonly QueuedWrite<Item>[] = NO_WRITES,
 ): ListState<Item> {
   const { client, queryClient } = useSession();
-  const isOnline = useIsOnline();
   const isSearch = 'searchText' in filters && Boolean(filters.searchText);
   const queryKey = getListKey(resource.name, filters, mode);
   const query = useInfiniteQuery({
@@ -47,7 +46,8 @@ export function useResourceList<
     gcTime: isSearch ? 0 : Infinity,
   });
   const { data } = query;
-  const hasCurrentAnswer = isOnline && query.isSuccess;
+  const { isLoading, errorMessage, isOffline, refresh } = useLoadStatus(query);
+  const hasCurrentAnswer = !isOffline && query.isSuccess;
   const hasMore = hasCurrentAnswer && query.hasNextPage;
 
   const items = useMemo(() => {
@@ -61,9 +61,10 @@ export function useResourceList<
 
   return {
     items,
-    isLoading: isOnline && query.isPending && items.length === 0,
-    errorMessage: isOnline && query.error ? getErrorMessage(query.error) : null,
-    isOffline: !isOnline,
+    isLoading: isLoading && items.length === 0,
+    errorMessage,
+    isOffline,
+    refresh,
     hasMore,
     isLoadingMore: query.isFetchingNextPage,
     async loadMore() {
@@ -73,11 +74,6 @@ export function useResourceList<
           await query.refetch({ cancelRefetch: false });
         }
         await query.fetchNextPage({ cancelRefetch: false });
-      }
-    },
-    async refresh() {
-      if (isOnline) {
-        await query.refetch();
       }
     },
   };

@@ -1,3 +1,5 @@
+import type { Identified, Resource } from 'src/offline/resource';
+
 import type { Schemas } from './route';
 
 type Query = Record<string, string | undefined>;
@@ -17,24 +19,22 @@ export function getPage<Item>(
   };
 }
 
-export function matchesOwner(
-  ownerId: string,
+/** Filters and orders `records` with the app's mirror of the server's rules. */
+export function listRecords<Item extends Identified, Filters extends object>(
+  resource: Resource<Item, Filters>,
+  records: Item[],
+  query: NoInfer<Filters>,
+): Item[] {
+  return records
+    .filter(record => resource.matchesFilters(record, query))
+    .sort(resource.compareRecords);
+}
+
+export function listVisible<Item extends { ownerId: string }>(
+  table: Map<string, Item>,
   user: Schemas['User'],
-  query: { ownerId?: string | null },
-): boolean {
-  const isVisible = user.role === 'manager' || ownerId === user.id;
-  return isVisible && (!query.ownerId || ownerId === query.ownerId);
-}
-
-export function matchesSearch(texts: (string | null)[], query: Query): boolean {
-  const searchText = query.searchText?.toLowerCase() ?? '';
-  return texts.join(' ').toLowerCase().includes(searchText);
-}
-
-export function matchesPeriod(instant: string, query: Query): boolean {
-  const time = Date.parse(instant);
-  return (
-    (!query.startAt || time >= Date.parse(query.startAt)) &&
-    (!query.endAt || time < Date.parse(query.endAt))
+): Item[] {
+  return [...table.values()].filter(
+    ({ ownerId }) => user.role === 'manager' || ownerId === user.id,
   );
 }

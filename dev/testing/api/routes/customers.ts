@@ -1,4 +1,4 @@
-import { matchesOwner } from 'dev/testing/api/lists';
+import { listVisible } from 'dev/testing/api/lists';
 import { defineRoute } from 'dev/testing/api/route';
 import type { SuggestionKind } from 'src/networking/customers';
 import {
@@ -10,12 +10,10 @@ import {
 export const customerRoutes = [
   defineRoute('GET /customers', ({ state, user, query }) => {
     const { entries, quotations, feedback } = state.records;
-    const isVisible = ({ ownerId }: { ownerId: string }) =>
-      matchesOwner(ownerId, user, {});
     const suggestions = describeRecords({
-      entries: entries.list().filter(isVisible),
-      quotations: quotations.list().filter(isVisible),
-      feedback: feedback.list().filter(isVisible),
+      entries: listVisible(entries, user),
+      quotations: listVisible(quotations, user),
+      feedback: listVisible(feedback, user),
     });
     return {
       items: searchSuggestions(

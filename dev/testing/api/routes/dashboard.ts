@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 
-import { matchesPeriod } from 'dev/testing/api/lists';
 import { defineRoute, type Schemas } from 'dev/testing/api/route';
 import type { Records } from 'dev/testing/api/state';
 import { formatIsoDay, getRecentDayRange } from 'src/utils/dates';
+import { matchesPeriod } from 'src/utils/filters';
 
 import { getOrganization } from './organization';
 
@@ -83,7 +83,7 @@ export const dashboardRoutes = [
     const activeUsers = users.filter(user => user.active);
     const entries = records.entries.list();
     const todaysEntries = entries.filter(entry =>
-      matchesPeriod(entry.occurredAt, today),
+      matchesPeriod(today, entry.occurredAt),
     );
     const overdueEntries = entries.filter(
       ({ followUpAt, followUpDoneAt }) =>
@@ -97,7 +97,7 @@ export const dashboardRoutes = [
       today: {
         entryCount: todaysEntries.length,
         quotationCount: sentQuotations.filter(
-          ({ sentAt }) => sentAt && matchesPeriod(sentAt, today),
+          ({ sentAt }) => sentAt && matchesPeriod(today, sentAt),
         ).length,
         activeMemberCount: activeUsers.length,
         membersWithoutEntries: activeUsers.filter(user =>

@@ -1,4 +1,4 @@
-import { getPage, matchesOwner } from 'dev/testing/api/lists';
+import { getPage, listRecords, listVisible } from 'dev/testing/api/lists';
 import type { Schemas } from 'dev/testing/api/route';
 import { defineRoute, getRecord } from 'dev/testing/api/route';
 import type { ApiState } from 'dev/testing/api/state';
@@ -11,14 +11,8 @@ export function listEntries(
   user: Schemas['User'],
   filters: EntryFilters,
 ): Schemas['Entry'][] {
-  return state.records.entries
-    .list()
-    .filter(
-      entry =>
-        matchesOwner(entry.ownerId, user, filters) &&
-        entryResource.matchesFilters(entry, filters),
-    )
-    .sort(entryResource.compareRecords);
+  const entries = listVisible(state.records.entries, user);
+  return listRecords(entryResource, entries, filters);
 }
 
 export const entryRoutes = [

@@ -1,17 +1,10 @@
-import {
-  getPage,
-  matchesOwner,
-  matchesPeriod,
-  matchesSearch,
-} from 'dev/testing/api/lists';
+import { getPage, listRecords, listVisible } from 'dev/testing/api/lists';
 import { defineRoute, getRecord, type Schemas } from 'dev/testing/api/route';
 import { type ApiState, sendMail } from 'dev/testing/api/state';
 import { buildFeedback } from 'dev/testing/feedbackFactories';
-import { matchesCustomer } from 'src/utils/customerNames';
+import { feedbackResource } from 'src/offline/resources/feedback';
 
 type Feedback = Schemas['Feedback'];
-
-const FILTER_NAMES = ['status', 'kind', 'productId'] as const;
 
 function listStakeholders(state: ApiState, { productId }: Feedback) {
   return state.records.stakeholders
@@ -40,23 +33,11 @@ function notifyStakeholders(state: ApiState, feedback: Feedback): Feedback {
 
 export const feedbackRoutes = [
   defineRoute('GET /feedback', ({ state, user, query }) => {
-    const records = state.records.feedback
-      .list()
-      .filter(
-        feedback =>
-          matchesOwner(feedback.ownerId, user, query) &&
-          matchesCustomer(query.customer, feedback.customerName) &&
-          matchesPeriod(feedback.createdAt, query) &&
-          matchesSearch(
-            [feedback.customerName, feedback.productName, feedback.description],
-            query,
-          ) &&
-          FILTER_NAMES.every(
-            name => !query[name] || feedback[name] === query[name],
-          ),
-      )
-      .sort((first, second) => second.createdAt.localeCompare(first.createdAt))
-      .map(feedback => addUnnotifiedCount(state, feedback));
+    const records = listRecords(
+      feedbackResource,
+      listVisible(state.records.feedback, user),
+      query,
+    ).map(feedback => addUnnotifiedCount(state, feedback));
     return getPage(records, query);
   }),
 

@@ -1,21 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { getPage, matchesOwner, matchesSearch } from 'dev/testing/api/lists';
+import { getPage, listRecords } from 'dev/testing/api/lists';
 import { defineRoute, getRecord } from 'dev/testing/api/route';
 import { sendMail } from 'dev/testing/api/state';
 import { buildLockerFile, buildShare } from 'dev/testing/fileFactories';
+import { lockerResource } from 'src/offline/resources/locker';
+import { shareResource } from 'src/offline/resources/shares';
 
-/** Lists are in reverse order of insertion. */
+/** Records of the same millisecond are listed in reverse order of insertion. */
 export const lockerRoutes = [
   defineRoute('GET /locker-files', ({ state, query }) => {
-    const files = state.records.lockerFiles
-      .list()
-      .filter(
-        file =>
-          matchesSearch([file.title, ...file.tags], query) &&
-          (!query.kind || file.kind === query.kind),
-      );
-    return getPage(files.reverse(), query);
+    const files = state.records.lockerFiles.list().reverse();
+    return getPage(listRecords(lockerResource, files, query), query);
   }),
 
   defineRoute('POST /locker-files', ({ state, user, body }) => {
@@ -60,12 +56,10 @@ export const lockerRoutes = [
   defineRoute('GET /shares', ({ state, user, query }) => {
     const shares = state.records.shares
       .list()
-      .filter(
-        share =>
-          share.fileId === query.fileId &&
-          matchesOwner(share.sharedBy, user, query),
-      );
-    return getPage(shares.reverse(), query);
+      .filter(({ sharedBy }) => user.role === 'manager' || sharedBy === user.id)
+      .reverse();
+    const filters = { fileId: query.fileId ?? '' };
+    return getPage(listRecords(shareResource, shares, filters), query);
   }),
 
   defineRoute('GET /shares/{id}', ({ state, id }) =>

@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  getPage,
-  matchesOwner,
-  matchesPeriod,
-  matchesSearch,
-} from 'dev/testing/api/lists';
+import { getPage, listRecords, listVisible } from 'dev/testing/api/lists';
 import {
   defineRoute,
   getRecord,
@@ -18,8 +13,7 @@ import {
   buildEvent,
   buildItem,
 } from 'dev/testing/quotationFactories';
-import { getListedAt } from 'src/offline/resources/quotations';
-import { matchesCustomer } from 'src/utils/customerNames';
+import { quotationResource } from 'src/offline/resources/quotations';
 
 type Quotation = Schemas['Quotation'];
 
@@ -51,27 +45,8 @@ function listQuotations(
   user: Schemas['User'],
   query: Record<string, string | undefined>,
 ): Quotation[] {
-  return state.records.quotations
-    .list()
-    .filter(
-      quotation =>
-        matchesOwner(quotation.ownerId, user, query) &&
-        matchesCustomer(query.customer, quotation.customerName) &&
-        matchesPeriod(getListedAt(quotation), query) &&
-        matchesSearch(
-          [
-            quotation.customerName,
-            quotation.number,
-            ...quotation.items.map(item => item.description),
-          ],
-          query,
-        ) &&
-        (!query.status || quotation.status === query.status) &&
-        (!query.outcome || quotation.outcome === query.outcome),
-    )
-    .sort((first, second) =>
-      getListedAt(second).localeCompare(getListedAt(first)),
-    );
+  const quotations = listVisible(state.records.quotations, user);
+  return listRecords(quotationResource, quotations, query);
 }
 
 export const quotationRoutes = [
@@ -100,6 +75,7 @@ export const quotationRoutes = [
         ...body,
         id,
         currency: body.currency ?? 'USD',
+        taxPct: body.taxPct ?? '0',
         items: body.items?.map(item => buildItem(item)),
         revision: body.revision ?? 1,
       }),

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { getPage, matchesSearch } from 'dev/testing/api/lists';
+import { getPage, listRecords } from 'dev/testing/api/lists';
 import { defineRoute, getRecord, type Schemas } from 'dev/testing/api/route';
 import type { ApiState } from 'dev/testing/api/state';
 import { buildStakeholder } from 'dev/testing/feedbackFactories';
+import { stakeholderResource } from 'src/offline/resources/stakeholders';
 
 function saveStakeholder(
   { records }: ApiState,
@@ -18,11 +19,11 @@ function saveStakeholder(
 
 export const stakeholderRoutes = [
   defineRoute('GET /stakeholders', ({ state, query }) => {
-    const stakeholders = state.records.stakeholders
-      .list()
-      .filter(({ name, email }) => matchesSearch([name, email], query))
-      .sort((first, second) => first.name.localeCompare(second.name));
-    return getPage(stakeholders, query);
+    const stakeholders = state.records.stakeholders.list();
+    return getPage(
+      listRecords(stakeholderResource, stakeholders, query),
+      query,
+    );
   }),
 
   defineRoute('GET /stakeholders/{id}', ({ state, id }) =>

@@ -1,4 +1,4 @@
-import { getPage, matchesSearch } from 'dev/testing/api/lists';
+import { getPage, listRecords } from 'dev/testing/api/lists';
 import {
   defineRoute,
   getRecord,
@@ -7,6 +7,7 @@ import {
 } from 'dev/testing/api/route';
 import { sendMail, type ApiState } from 'dev/testing/api/state';
 import { buildUser } from 'dev/testing/factories';
+import { userResource } from 'src/offline/resources/users';
 
 import { getPassword } from './auth';
 
@@ -48,12 +49,7 @@ export const userRoutes = [
 
   defineRoute('GET /users', ({ state, query }) =>
     getPage(
-      state.records.users
-        .list()
-        .filter(user =>
-          matchesSearch([user.name, user.email, user.region], query),
-        )
-        .sort((first, second) => first.name.localeCompare(second.name)),
+      listRecords(userResource, state.records.users.list(), query),
       query,
     ),
   ),

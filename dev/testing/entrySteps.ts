@@ -1,10 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { fillFields, pressButton } from './steps';
-
-export async function openEntriesTab(): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name: 'Entries' }));
-}
 
 /** Saves a new entry from Home, which ends on the Entries tab. */
 export async function logEntry(contactName: string): Promise<void> {

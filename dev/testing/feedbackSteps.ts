@@ -1,17 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { buildProduct } from './catalogFactories';
 import { buildUser } from './factories';
 import { buildStakeholder } from './feedbackFactories';
-import { renderApp } from './renderApp';
-import { fillFields, pressButton } from './steps';
-
-export async function openTab(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name }));
-}
+import { renderApp, type RenderedApp } from './renderApp';
+import { fillFields, openTab, pressButton } from './steps';
 
 /** Fills the required fields of the open form. */
-export async function fillFeedback(): Promise<void> {
+async function fillFeedback(): Promise<void> {
   await fillFields({
     Customer: 'Harbour Foods',
     Description: 'The seal leaks.',
@@ -21,7 +15,7 @@ export async function fillFeedback(): Promise<void> {
 }
 
 /** Opens a salesperson's filled form, for a product with one stakeholder. */
-export async function renderFilledFeedbackForm(): ReturnType<typeof renderApp> {
+export async function renderFilledFeedbackForm(): Promise<RenderedApp> {
   const product = buildProduct();
   const app = await renderApp({
     user: buildUser(),
@@ -33,9 +27,4 @@ export async function renderFilledFeedbackForm(): ReturnType<typeof renderApp> {
   await openTab('Feedback');
   await fillFeedback();
   return app;
-}
-
-export async function openAdminScreen(name: string): Promise<void> {
-  await pressButton('More');
-  await pressButton(new RegExp(`^${name}`));
 }

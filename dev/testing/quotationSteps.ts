@@ -1,15 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from './api/route';
 import type { Phone } from './createPhone';
-import { renderApp } from './renderApp';
-import { fillFields, pressButton } from './steps';
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
-
-export async function openQuotesTab(): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name: 'Quotes' }));
-}
+import { renderApp, type RenderedApp } from './renderApp';
+import { fillFields, openTab, pressButton } from './steps';
 
 /** Starts the app on the Quotes tab, with `quotations` on the server. */
 export async function renderQuotesTab(
@@ -24,7 +18,7 @@ export async function renderQuotesTab(
       arrange?.(phone);
     },
   });
-  await openQuotesTab();
+  await openTab('Quotes');
   return app;
 }
 

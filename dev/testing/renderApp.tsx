@@ -13,7 +13,7 @@ interface RenderOptions {
   arrange?(phone: Phone): void;
 }
 
-interface RenderedApp extends Phone {
+export interface RenderedApp extends Phone {
   /** Starts the app again with nothing but what the device has stored. */
   restartApp(): Promise<void>;
 }

@@ -1,13 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { Schemas } from './api/route';
 import type { Phone } from './createPhone';
 import { buildUser } from './factories';
 import { buildLockerFile } from './fileFactories';
-import { renderApp } from './renderApp';
-import { pressButton } from './steps';
-
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+import { renderApp, type RenderedApp } from './renderApp';
+import { openTab, pressButton } from './steps';
 
 interface LockerOptions {
   user?: Schemas['User'];
@@ -29,7 +25,7 @@ export async function renderLocker({
   }
 
   const app = await renderApp({ user, arrange });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Locker' }));
+  await openTab('Locker');
   return app;
 }
 

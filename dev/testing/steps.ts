@@ -9,6 +9,16 @@ export async function pressRadio(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
+export async function openTab(name: string): Promise<void> {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+/** Opens a screen of the More menu on the Admin tab. */
+export async function openAdminScreen(name: string): Promise<void> {
+  await pressButton('More');
+  await pressButton(new RegExp(`^${name}`));
+}
+
 /** Replaces the text of each field, found by its label. */
 export async function fillFields(
   valuesByLabel: Record<string, string>,

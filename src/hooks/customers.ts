@@ -15,12 +15,12 @@ import {
 import { mergeWrites } from 'src/offline/mergeWrites';
 import { readCachedRecords } from 'src/offline/recordCache';
 import type { Identified } from 'src/offline/resource';
+import { MAX_SEARCH_LENGTH } from 'src/utils/validation';
 
 import { useSession } from './services';
 import { useDebouncedValue } from './useDebouncedValue';
 
 const DEBOUNCE_MS = 150;
-const MAX_SEARCH_LENGTH = 200;
 
 /** Indexes the cached records and the outbox, as they are on mounting. */
 function useLocalSuggestions(): IndexedSuggestion[] {

@@ -7,10 +7,10 @@ import {
   fetchDashboard,
   type PeriodName,
 } from 'src/networking/dashboard';
-import { formatIsoDay, getTimeZone } from 'src/utils/dates';
+import { getTimeZone } from 'src/utils/dates';
 
+import { useToday } from './clock';
 import { useIsOnline, useSession } from './services';
-import { useNow } from './useNow';
 
 /** While a new `period` loads, the previous one's figures are a placeholder. */
 export function useDashboard(period: PeriodName): UseQueryResult<Dashboard> {
@@ -18,7 +18,7 @@ export function useDashboard(period: PeriodName): UseQueryResult<Dashboard> {
   const isOnline = useIsOnline();
   const timeZone = getTimeZone();
   // The day is in the key, so yesterday's figures never show as today's.
-  const today = formatIsoDay(useNow());
+  const today = useToday();
 
   useEffect(() => {
     queryClient.removeQueries({

@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openEntriesTab } from 'dev/testing/entrySteps';
 import { buildEntry, buildUser } from 'dev/testing/factories';
 import { renderApp } from 'dev/testing/renderApp';
-import { fillFields, pressButton } from 'dev/testing/steps';
+import { fillFields, openTab, pressButton } from 'dev/testing/steps';
 
 const user = buildUser();
 const entry = buildEntry(user, { notes: 'First notes' });
@@ -13,7 +12,7 @@ async function renderEditForm() {
     user,
     arrange: ({ api }) => api.records.entries.save(entry),
   });
-  await openEntriesTab();
+  await openTab('Entries');
   await pressButton(/^Dana Whitfield/);
   await pressButton('Edit');
   await screen.findByDisplayValue('First notes');

@@ -2,6 +2,8 @@ import { useMemo, useState } from 'react';
 
 import type { DateRange } from 'src/utils/dates';
 
+import { useToday } from './clock';
+
 /** The controls of a list's toolbar. `null` turns a filter off. */
 interface FilterValues {
   searchText: string;
@@ -43,6 +45,8 @@ export function useListFilters<Values extends FilterValues>(
   initialValues?: Partial<Values>,
 ): ListFilterState<Values> {
   const [values, setValues] = useState({ ...clearedValues, ...initialValues });
+  // The toolbar names `dateRange` relative to today.
+  useToday();
   const filters = useMemo(() => convertToApiFilters<Values>(values), [values]);
   return {
     values,

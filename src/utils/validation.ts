@@ -1,6 +1,9 @@
 import Joi from 'joi';
 
-const MAX_EMAIL_LENGTH = 254;
+/** Of a person, a company or a product. */
+export const MAX_NAME_LENGTH = 120;
+export const MAX_SEARCH_LENGTH = 200;
+export const MAX_EMAIL_LENGTH = 254;
 // Joi's `email()` refuses international domains on React Native, whose `URL`
 // has no punycode. The server applies the strict check.
 export const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;

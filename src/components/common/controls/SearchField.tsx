@@ -12,11 +12,11 @@ import {
   typography,
   useTheme,
 } from 'src/theme';
+import { MAX_SEARCH_LENGTH } from 'src/utils/validation';
 
 import { IconButton } from './IconButton';
 
 const DEBOUNCE_MS = 200;
-const MAX_SEARCH_LENGTH = 200;
 
 interface SearchFieldProps {
   /** Also the accessible name. */

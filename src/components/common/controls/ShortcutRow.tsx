@@ -9,7 +9,7 @@ import { spacing, type Tone } from 'src/theme';
 import type { Action } from './TextLink';
 import { Touchable } from './Touchable';
 
-export interface Shortcut extends Action {
+interface Shortcut extends Action {
   icon: IconName;
   tone: Tone;
 }

@@ -19,7 +19,7 @@ interface SkeletonProps {
   radius?: keyof typeof radii;
 }
 
-export function Skeleton({
+function Skeleton({
   width = '100%',
   height = spacing.md,
   radius = 'full',

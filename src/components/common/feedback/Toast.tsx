@@ -8,6 +8,7 @@ import Toast, {
 import { type Action, TextLink } from 'src/components/common/controls/TextLink';
 import { Icon } from 'src/components/common/display/Icon';
 import { Text } from 'src/components/common/display/Text';
+import { getErrorMessage } from 'src/networking/errorMessages';
 import { createThemedStyles, radii, shadows, sizes, spacing } from 'src/theme';
 
 const SHORT_DURATION_MS = 3000;
@@ -36,6 +37,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
     props: { message, ...options },
     visibilityTime: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), { tone: 'error' });
 }
 
 function ToastCard({ message, tone = 'success', action }: ToastCardProps) {

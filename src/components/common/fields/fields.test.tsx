@@ -66,6 +66,19 @@ describe('DateField', () => {
     expect(getValue()).toBe('2027-02-11');
   });
 
+  it('stores the minimum date that the picker shows for an earlier value', async () => {
+    const { props, getValue } = createField('2027-01-12');
+    const minimumDate = new Date(2027, 1, 1);
+    await renderComponent(
+      <DateField {...props} mode="date" minimumDate={minimumDate} />,
+    );
+    await pressButton(/^Value: /);
+
+    await pressButton('Done');
+
+    expect(getValue()).toBe('2027-02-01');
+  });
+
   it('keeps its value when the sheet is dismissed', async () => {
     const getValue = await pickDate(new Date(2027, 1, 11));
 

@@ -12,9 +12,10 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
 } from 'src/components/common/controls/FloatingButton';
-import { Banner } from 'src/components/common/feedback/Banner';
+import { ConnectionBanner } from 'src/components/common/feedback/ConnectionBanner';
 import { useBottomInset } from 'src/components/common/layout/useBottomInset';
 import { useRefreshControl } from 'src/components/common/layout/useRefreshControl';
+import { useToday } from 'src/hooks/clock';
 import { spacing, useTheme } from 'src/theme';
 
 import { GRID_CELL_PADDING, GridCell, RowCell } from './ListCells';
@@ -44,13 +45,15 @@ export function PagedList<Item extends { id: string }>({
   toolbar,
   header,
   floatingAction,
-  offlineMessage = "You're offline. Showing what's saved on this phone.",
+  offlineMessage,
   ...placeholderProps
 }: PagedListProps<Item>) {
   const { list, empty, isFiltered } = placeholderProps;
   const { items, isLoading, isOffline, errorMessage } = list;
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(list.refresh);
+  // Section titles and memoized rows name days relative to today.
+  const today = useToday();
   const isGrid = layout === 'grid';
   const isEmpty = !items.length && !isLoading && !errorMessage && !isFiltered;
   const hasFloatingButton = floatingAction && !(isEmpty && empty.action);
@@ -85,18 +88,16 @@ export function PagedList<Item extends { id: string }>({
   return (
     <View style={styles.container}>
       <View style={styles.toolbar}>
-        {isOffline && <Banner icon="wifi-off" message={offlineMessage} />}
-        {errorMessage && items.length > 0 ? (
-          <Banner
-            tone="danger"
-            message={errorMessage}
-            action={{ label: 'Retry', onPress: list.refresh }}
-          />
-        ) : null}
+        <ConnectionBanner
+          isOffline={isOffline}
+          offlineMessage={offlineMessage}
+          errorMessage={items.length > 0 ? errorMessage : null}
+          onRetry={list.refresh}
+        />
         {(!isEmpty || wasFiltered) && toolbar}
       </View>
       <FlatList
-        key={layout}
+        key={`${layout}.${today}`}
         data={items}
         renderItem={renderCell}
         numColumns={isGrid ? 2 : 1}

@@ -40,7 +40,9 @@ export function DatePickerSheet({
   ...pickerProps
 }: DatePickerSheetProps) {
   const [pickedDate, setPickedDate] = useState<Date | null>(null);
-  const date = pickedDate ?? value;
+  const { minimumDate = value } = pickerProps;
+  // The native picker shows `minimumDate` for an earlier value, without an event.
+  const date = pickedDate ?? (value < minimumDate ? minimumDate : value);
 
   function closeSheet() {
     setPickedDate(null);

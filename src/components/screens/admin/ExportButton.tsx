@@ -1,7 +1,6 @@
-import { IconButton, showToast } from 'src/components/common';
+import { IconButton, showErrorToast, showToast } from 'src/components/common';
 import { useExport } from 'src/hooks/exports';
 import { useCurrentUser } from 'src/hooks/services';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import type { ExportRequest } from 'src/networking/exports';
 import { formatCount } from 'src/utils/text';
 
@@ -17,7 +16,7 @@ export function ExportButton({ disabled, ...request }: ExportButtonProps) {
       const rowCount = await exportRecords(request);
       showToast(`Sending ${formatCount(rowCount, 'row')} to ${email}`);
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     }
   }
 

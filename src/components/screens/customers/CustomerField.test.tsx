@@ -1,10 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { logEntry } from 'dev/testing/entrySteps';
 import { buildEntry, buildUser } from 'dev/testing/factories';
 import { buildSentQuotation } from 'dev/testing/quotationFactories';
 import { renderApp } from 'dev/testing/renderApp';
-import { fillFields, pressButton } from 'dev/testing/steps';
+import { fillFields, openTab, pressButton } from 'dev/testing/steps';
 
 const user = buildUser();
 const SUGGESTION = 'Use Mei Tan · Cedar Hotels';
@@ -115,7 +115,7 @@ it("drops the previous customer's e-mail when the next one has none", async () =
 it('finds the company by its contact in the feedback form', async () => {
   await renderWithCustomer();
 
-  await userEvent.press(await screen.findByRole('tab', { name: 'Feedback' }));
+  await openTab('Feedback');
   await fillFields({ Customer: 'mei' });
   await pressButton('Use Cedar Hotels · Mei Tan');
 

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { logEntry, openEntriesTab } from 'dev/testing/entrySteps';
+import { logEntry } from 'dev/testing/entrySteps';
 import { buildEntry, buildUser } from 'dev/testing/factories';
 import { renderApp } from 'dev/testing/renderApp';
+import { openTab } from 'dev/testing/steps';
 
 const user = buildUser();
 
@@ -24,7 +25,7 @@ it('shows cached rows before any network answer', async () => {
   api.holdRequests('POST /auth/refresh');
 
   await restartApp();
-  await openEntriesTab();
+  await openTab('Entries');
 
   expect(screen.getByText(/^Ana/)).toBeOnTheScreen();
 });

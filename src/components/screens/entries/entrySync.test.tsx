@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { logEntry, openEntriesTab } from 'dev/testing/entrySteps';
+import { logEntry } from 'dev/testing/entrySteps';
 import { buildEntry, buildUser } from 'dev/testing/factories';
 import { renderApp } from 'dev/testing/renderApp';
-import { fillFields, pressButton } from 'dev/testing/steps';
+import { fillFields, openTab, pressButton } from 'dev/testing/steps';
 
 const PUT_ROUTE = 'PUT /entries/{id}';
 const user = buildUser();
@@ -15,7 +15,9 @@ async function editNotes(notes) {
 }
 
 async function waitUntilSynced() {
-  await waitFor(() => expect(screen.queryByText(/^Pending/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/^Pending/)).not.toBeOnTheScreen(),
+  );
 }
 
 async function openSavedEntry() {
@@ -24,7 +26,7 @@ async function openSavedEntry() {
     user,
     arrange: ({ api }) => api.records.entries.save(entry),
   });
-  await openEntriesTab();
+  await openTab('Entries');
   await pressButton(/^Ana/);
   return { ...app, entry };
 }
@@ -59,7 +61,7 @@ it('syncs an entry that was created, edited and restarted offline', async () => 
   await pressButton(/^Ana/);
   await editNotes('Wants two pumps');
   await restartApp();
-  await openEntriesTab();
+  await openTab('Entries');
   await screen.findByText('Wants two pumps');
 
   device.setOnline(true);
@@ -78,7 +80,9 @@ it('hides an entry that was deleted offline', async () => {
   await pressButton('Delete');
   await pressButton('Delete entry');
 
-  await waitFor(() => expect(screen.queryByText('Original')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Original')).not.toBeOnTheScreen(),
+  );
 });
 
 it('deletes the entry on the server', async () => {

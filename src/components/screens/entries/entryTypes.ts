@@ -1,15 +1,14 @@
-import type { IconName, Option } from 'src/components/common';
+import {
+  type Appearance,
+  createOptions,
+} from 'src/components/screens/shared/options';
 import type { EntryType } from 'src/networking/entries';
-import type { Tone } from 'src/theme';
 
-interface EntryTypeStyle {
-  label: string;
+interface EntryTypeAppearance extends Appearance {
   pluralLabel: string;
-  icon: IconName;
-  tone: Tone;
 }
 
-export const ENTRY_TYPES: Record<EntryType, EntryTypeStyle> = {
+export const ENTRY_TYPES: Record<EntryType, EntryTypeAppearance> = {
   meeting: {
     label: 'Meeting',
     pluralLabel: 'Meetings',
@@ -36,13 +35,7 @@ export const ENTRY_TYPES: Record<EntryType, EntryTypeStyle> = {
   },
 };
 
-function createOptions(labelKey: 'label' | 'pluralLabel'): Option<EntryType>[] {
-  return Object.entries(ENTRY_TYPES).map(([value, style]) => ({
-    value: value as EntryType,
-    label: style[labelKey],
-    icon: labelKey === 'label' ? style.icon : undefined,
-  }));
-}
-
-export const ENTRY_TYPE_OPTIONS = createOptions('label');
-export const ENTRY_TYPE_FILTER_OPTIONS = createOptions('pluralLabel');
+export const ENTRY_TYPE_OPTIONS = createOptions(ENTRY_TYPES);
+export const ENTRY_TYPE_FILTER_OPTIONS = ENTRY_TYPE_OPTIONS.map(
+  ({ value }) => ({ value, label: ENTRY_TYPES[value].pluralLabel }),
+);

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Banner, showToast } from 'src/components/common';
+import { Banner, showErrorToast, showToast } from 'src/components/common';
 import { useNotifyStakeholders } from 'src/hooks/feedback';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import type { Feedback } from 'src/networking/feedback';
 import { formatCount } from 'src/utils/text';
 
@@ -24,7 +23,7 @@ export function NoticeWarning({ feedback }: { feedback: Feedback }) {
       await notifyStakeholders(id);
       showToast(`Sending to ${stakeholders}`);
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     }
   }
 

@@ -1,16 +1,12 @@
-import type { IconName, Option } from 'src/components/common';
+import {
+  type Appearance,
+  createOptions,
+} from 'src/components/screens/shared/options';
 import type {
   FeedbackKind,
   FeedbackPriority,
   FeedbackStatus,
 } from 'src/networking/feedback';
-import type { Tone } from 'src/theme';
-
-interface Appearance {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-}
 
 export const FEEDBACK_KINDS: Record<FeedbackKind, Appearance> = {
   complaint: {
@@ -39,15 +35,6 @@ export const FEEDBACK_STATUSES: Record<FeedbackStatus, Appearance> = {
   in_progress: { label: 'In progress', icon: 'progress-clock', tone: 'violet' },
   closed: { label: 'Closed', icon: 'check-circle-outline', tone: 'brand' },
 };
-
-function createOptions<Value extends string>(
-  appearances: Record<Value, Omit<Appearance, 'tone'>>,
-): Option<Value>[] {
-  return (Object.keys(appearances) as Value[]).map(value => {
-    const { label, icon } = appearances[value];
-    return { value, label, icon };
-  });
-}
 
 export const KIND_OPTIONS = createOptions(FEEDBACK_KINDS);
 export const PRIORITY_OPTIONS = createOptions(FEEDBACK_PRIORITIES);

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab, renderFilledFeedbackForm } from 'dev/testing/feedbackSteps';
-import { fillFields, pressButton } from 'dev/testing/steps';
+import { renderFilledFeedbackForm } from 'dev/testing/feedbackSteps';
+import { fillFields, openTab, pressButton } from 'dev/testing/steps';
 
 const PUT_ROUTE = 'PUT /feedback/{id}';
 const UPLOAD_ROUTE = 'POST /files';

@@ -1,6 +1,5 @@
-import { showToast } from 'src/components/common';
+import { showErrorToast, showToast } from 'src/components/common';
 import { useSetFeedbackStatus } from 'src/hooks/feedback';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import type { Feedback, FeedbackStatus } from 'src/networking/feedback';
 
 import { FEEDBACK_STATUSES } from './feedbackOptions';
@@ -25,7 +24,7 @@ export function useStatusChange(feedback: Feedback): StatusChange {
         await mutateAsync(status);
         showToast(`Marked as ${FEEDBACK_STATUSES[status].label.toLowerCase()}`);
       } catch (error) {
-        showToast(getErrorMessage(error), { tone: 'error' });
+        showErrorToast(error);
       }
     },
   };

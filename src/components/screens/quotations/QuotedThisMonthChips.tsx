@@ -2,16 +2,16 @@ import dayjs from 'dayjs';
 import { useMemo } from 'react';
 
 import { HeroChip } from 'src/components/common';
+import { useToday } from 'src/hooks/clock';
 import { useQuotationList } from 'src/hooks/quotations';
 import { useCurrentUser } from 'src/hooks/services';
-import { useNow } from 'src/hooks/useNow';
 import { formatMoney } from 'src/utils/money';
 import { sumAmounts } from 'src/utils/totals';
 
 /** One hero chip per currency in which the user has quoted this month. */
 export function QuotedThisMonthChips() {
   const ownerId = useCurrentUser().id;
-  const startAt = dayjs(useNow()).startOf('month').toISOString();
+  const startAt = dayjs(useToday()).startOf('month').toISOString();
   const { items } = useQuotationList(
     useMemo(() => ({ ownerId, startAt, status: 'sent' }), [ownerId, startAt]),
     { mode: 'complete' },

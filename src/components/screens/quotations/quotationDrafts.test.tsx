@@ -4,11 +4,10 @@ import { buildUser } from 'dev/testing/factories';
 import { buildDraft, buildSentQuotation } from 'dev/testing/quotationFactories';
 import {
   addCustomItem,
-  openQuotesTab,
   renderNewQuotation,
   renderQuotation,
 } from 'dev/testing/quotationSteps';
-import { fillFields, pressButton } from 'dev/testing/steps';
+import { fillFields, openTab, pressButton } from 'dev/testing/steps';
 
 const user = buildUser();
 
@@ -80,7 +79,7 @@ it('saves an edit as a new draft when another device has sent the quotation', as
   await pressButton('Save draft');
   api.records.quotations.save(buildSentQuotation(user, { id: draft.id }));
   device.setOnline(true);
-  await openQuotesTab();
+  await openTab('Quotes');
 
   await pressButton(/Not synced/);
   await pressButton('Edit');

@@ -1,16 +1,13 @@
-import type { IconName, Option } from 'src/components/common';
+import {
+  type Appearance,
+  createOptions,
+  omitIcons,
+} from 'src/components/screens/shared/options';
 import type {
   Quotation,
   QuotationOutcome,
   QuotationStatus,
 } from 'src/networking/quotations';
-import type { Tone } from 'src/theme';
-
-interface Appearance {
-  label: string;
-  tone: Tone;
-  icon: IconName;
-}
 
 const STATUSES: Record<QuotationStatus, Appearance> = {
   draft: { label: 'Draft', tone: 'neutral', icon: 'pencil-outline' },
@@ -33,17 +30,8 @@ export const OUTCOMES: Record<QuotationOutcome, Appearance> = {
   withdrawn: { label: 'Withdrawn', tone: 'neutral', icon: 'cancel' },
 };
 
-function listOptions<Value extends string>(
-  appearances: Record<Value, Appearance>,
-): Option<Value>[] {
-  return (Object.keys(appearances) as Value[]).map(value => ({
-    value,
-    label: appearances[value].label,
-  }));
-}
-
-export const STATUS_OPTIONS = listOptions(STATUSES);
-export const OUTCOME_OPTIONS = listOptions(OUTCOMES);
+export const STATUS_OPTIONS = omitIcons(createOptions(STATUSES));
+export const OUTCOME_OPTIONS = omitIcons(createOptions(OUTCOMES));
 
 export function getStatusAppearance(quotation: Quotation): Appearance {
   return quotation.isSending ? SENDING : STATUSES[quotation.status];

@@ -1,19 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { showToast } from 'src/components/common';
+import { showErrorToast, showToast } from 'src/components/common';
 import {
   useDuplicateQuotation,
   useQuotationActions,
 } from 'src/hooks/quotations';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import { describePdf, type Quotation } from 'src/networking/quotations';
 
 import { getQuotationTitle } from './quotationLabels';
-
-export function showErrorToast(error: unknown): void {
-  showToast(getErrorMessage(error), { tone: 'error' });
-}
 
 /** Duplicates a quotation, then opens the new draft. */
 export function useDuplicateCommand(quotationId: string): {

@@ -1,8 +1,13 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildUser } from 'dev/testing/factories';
 import { renderApp } from 'dev/testing/renderApp';
-import { fillFields, pressButton, pressRadio } from 'dev/testing/steps';
+import {
+  fillFields,
+  openTab,
+  pressButton,
+  pressRadio,
+} from 'dev/testing/steps';
 import type { LocationPermission } from 'src/platform';
 
 async function openAccount(permission: LocationPermission = 'blocked') {
@@ -72,7 +77,7 @@ it('warns about unsynced work before signing out', async () => {
   await pressButton('Log entry');
   await fillFields({ 'Contact name': 'Ana Lindqvist' });
   await pressButton('Save entry');
-  await userEvent.press(await screen.findByRole('tab', { name: 'Home' }));
+  await openTab('Home');
   await pressButton('Account');
 
   await pressButton('Sign out');

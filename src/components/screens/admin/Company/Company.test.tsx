@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildOrganization } from 'dev/testing/catalogFactories';
 import { buildManager } from 'dev/testing/factories';
 import { renderApp } from 'dev/testing/renderApp';
-import { fillFields, pressButton } from 'dev/testing/steps';
+import { fillFields, openAdminScreen, pressButton } from 'dev/testing/steps';
 
 function renderOrganization(overrides = {}) {
   return renderApp({
@@ -15,15 +15,13 @@ function renderOrganization(overrides = {}) {
 
 async function openCompany() {
   const app = await renderOrganization();
-  await pressButton('More');
-  await pressButton(/^Company/);
+  await openAdminScreen('Company');
   return app;
 }
 
 it('requires a new organization to choose its currency', async () => {
   await renderOrganization({ name: null });
-  await pressButton('More');
-  await pressButton(/^Company/);
+  await openAdminScreen('Company');
 
   await pressButton('Save company');
 

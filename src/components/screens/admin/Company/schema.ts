@@ -5,9 +5,9 @@ import {
   createFormSchema,
   createOptionalText,
   createRequiredText,
+  MAX_NAME_LENGTH,
 } from 'src/utils/validation';
 
-const MAX_NAME_LENGTH = 120;
 const MAX_TAX_NUMBER_LENGTH = 60;
 const MAX_VALIDITY_DAYS = 365;
 export const MAX_ADDRESS_LENGTH = 400;

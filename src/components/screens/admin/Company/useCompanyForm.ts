@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { showToast } from 'src/components/common';
 import { useUpdateOrganization } from 'src/hooks/organization';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import { type DraftedForm, useDraftedForm } from 'src/hooks/useDraftedForm';
 import { type FormSubmission, useFormSubmit } from 'src/hooks/useFormSubmit';
 import type { Organization } from 'src/networking/organization';
@@ -28,7 +27,7 @@ function getInitialValues(organization: Organization): CompanyValues {
 export function useCompanyForm(
   organization: Organization,
 ): DraftedForm<CompanyValues> & FormSubmission {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { mutateAsync: updateOrganization } = useUpdateOrganization();
   const draftedForm = useDraftedForm<CompanyValues>({
     formKey: 'company',
@@ -43,9 +42,7 @@ export function useCompanyForm(
     });
     draftedForm.removeDraft();
     showToast('Company saved');
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   const submission = useFormSubmit(

@@ -247,6 +247,8 @@ describe('the set-up checklist', () => {
       api.records.stakeholders.save(buildStakeholder([product])).id,
     );
 
-    await waitFor(() => expect(screen.queryByText('Get set up')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Get set up')).not.toBeOnTheScreen(),
+    );
   });
 });

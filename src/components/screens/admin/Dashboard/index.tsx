@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  ConnectionBanner,
   EmptyState,
   LoadError,
   ScrollScreen,
   SkeletonRows,
   TabHeader,
 } from 'src/components/common';
-import { ConnectionBanner } from 'src/components/screens/shared/ConnectionBanner';
 import { useDashboard } from 'src/hooks/dashboard';
-import { useIsOnline } from 'src/hooks/services';
+import { useLoadStatus } from 'src/hooks/useLoadStatus';
 import type { PeriodName } from 'src/networking/dashboard';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import { spacing } from 'src/theme';
 
 import { AdminShortcuts } from './components/AdminShortcuts';
@@ -25,13 +24,13 @@ import { QuotesCard } from './components/QuotesCard';
 import { SetupChecklist } from './components/SetupChecklist';
 
 export function DashboardScreen() {
-  const isOnline = useIsOnline();
   const [period, setPeriod] = useState<PeriodName>('last_30_days');
-  const { data, error, isPlaceholderData, refetch } = useDashboard(period);
-  const errorMessage = error && getErrorMessage(error);
+  const query = useDashboard(period);
+  const { data, isPlaceholderData } = query;
+  const { errorMessage, isOffline, refresh } = useLoadStatus(query);
 
   function renderPlaceholder() {
-    if (!isOnline) {
+    if (isOffline) {
       return (
         <EmptyState
           icon="wifi-off"
@@ -42,7 +41,7 @@ export function DashboardScreen() {
       );
     }
     return errorMessage ? (
-      <LoadError message={errorMessage} onRetry={refetch} />
+      <LoadError message={errorMessage} onRetry={refresh} />
     ) : (
       <SkeletonRows rowCount={4} />
     );
@@ -50,7 +49,7 @@ export function DashboardScreen() {
 
   return (
     <ScrollScreen
-      onRefresh={isOnline ? refetch : undefined}
+      onRefresh={isOffline ? undefined : refresh}
       header={
         <TabHeader
           title="Dashboard"
@@ -59,9 +58,13 @@ export function DashboardScreen() {
       }
     >
       {data && (
-        <ConnectionBanner errorMessage={errorMessage} onRetry={refetch} />
+        <ConnectionBanner
+          isOffline={isOffline}
+          errorMessage={errorMessage}
+          onRetry={refresh}
+        />
       )}
-      <LiveCard today={data?.today} isLive={isOnline && !error} />
+      <LiveCard today={data?.today} isLive={!isOffline && !errorMessage} />
       <AdminShortcuts />
       {data ? (
         <>

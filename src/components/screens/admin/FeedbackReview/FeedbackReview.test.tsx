@@ -3,9 +3,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildProduct } from 'dev/testing/catalogFactories';
 import { buildManager, buildUser } from 'dev/testing/factories';
 import { buildFeedback, buildStakeholder } from 'dev/testing/feedbackFactories';
-import { openAdminScreen } from 'dev/testing/feedbackSteps';
+import {} from 'dev/testing/feedbackSteps';
 import { renderApp } from 'dev/testing/renderApp';
-import { fillFields, pressButton, pressRadio } from 'dev/testing/steps';
+import {
+  fillFields,
+  openAdminScreen,
+  pressButton,
+  pressRadio,
+} from 'dev/testing/steps';
 
 const pump = buildProduct();
 const valve = buildProduct({ name: 'Valve', sku: 'V-1', active: false });

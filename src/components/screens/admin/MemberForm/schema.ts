@@ -7,9 +7,9 @@ import {
   createFormSchema,
   createOptionalText,
   createRequiredText,
+  MAX_NAME_LENGTH,
 } from 'src/utils/validation';
 
-const MAX_NAME_LENGTH = 120;
 const MAX_REGION_LENGTH = 80;
 
 export interface MemberValues extends Pick<User, 'name' | 'email' | 'role'> {

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { showToast } from 'src/components/common';
 import { showInviteToast } from 'src/components/screens/admin/memberInvite';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import { type DraftedForm, useDraftedForm } from 'src/hooks/useDraftedForm';
 import { type FormSubmission, useFormSubmit } from 'src/hooks/useFormSubmit';
 import { useCreateUser, useUpdateUser } from 'src/hooks/users';
@@ -13,7 +12,7 @@ import { MEMBER_LABELS, memberSchema, type MemberValues } from './schema';
 export function useMemberForm(
   member: User | undefined,
 ): DraftedForm<MemberValues> & FormSubmission {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { mutateAsync: createUser } = useCreateUser();
   const { mutateAsync: updateUser } = useUpdateUser();
   const draftedForm = useDraftedForm<MemberValues>({
@@ -36,10 +35,7 @@ export function useMemberForm(
       showInviteToast(await createUser(fields));
     }
     draftedForm.removeDraft();
-    // The user may have left while the request was in flight.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   const submission = useFormSubmit(draftedForm.form, MEMBER_LABELS, saveMember);

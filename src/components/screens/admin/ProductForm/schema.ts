@@ -2,9 +2,12 @@ import Joi from 'joi';
 
 import type { Product } from 'src/networking/products';
 import { createUnitPrice } from 'src/utils/decimalValidation';
-import { createFormSchema, createRequiredText } from 'src/utils/validation';
+import {
+  createFormSchema,
+  createRequiredText,
+  MAX_NAME_LENGTH,
+} from 'src/utils/validation';
 
-const MAX_NAME_LENGTH = 120;
 const MAX_SKU_LENGTH = 64;
 
 export type ProductValues = Omit<Product, 'id'>;

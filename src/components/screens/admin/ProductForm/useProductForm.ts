@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { showToast } from 'src/components/common';
+import { showErrorToast, showToast } from 'src/components/common';
 import { useDeleteProduct, useSaveProduct } from 'src/hooks/products';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import { type DraftedForm, useDraftedForm } from 'src/hooks/useDraftedForm';
 import { type FormSubmission, useFormSubmit } from 'src/hooks/useFormSubmit';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import type { Product } from 'src/networking/products';
 import { formatPriceInput } from 'src/utils/decimals';
 
@@ -20,7 +18,7 @@ export function useProductForm(
   product: Product | undefined,
   currency: string,
 ): ProductForm {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const saving = useSaveProduct();
   const deletion = useDeleteProduct();
   const draftedForm = useDraftedForm<ProductValues>({
@@ -38,10 +36,7 @@ export function useProductForm(
   function closeForm(message: string): void {
     draftedForm.removeDraft();
     showToast(message);
-    // The user may have left while the request was in flight.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   async function saveProduct(values: ProductValues): Promise<void> {
@@ -54,7 +49,7 @@ export function useProductForm(
       await deletion.mutateAsync(productId);
       closeForm('Product deleted');
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     }
   }
 

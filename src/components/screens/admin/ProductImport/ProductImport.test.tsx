@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildManager } from 'dev/testing/factories';
 import { renderApp } from 'dev/testing/renderApp';
-import { pressButton } from 'dev/testing/steps';
+import { openAdminScreen, pressButton } from 'dev/testing/steps';
 
 const PREVIEW_ROUTE = 'POST /products/import/preview';
 
@@ -13,8 +13,7 @@ async function openImport(selection = {}) {
     mimeType: 'text/csv',
     ...selection,
   };
-  await pressButton('More');
-  await pressButton(/^Products/);
+  await openAdminScreen('Products');
   await pressButton('Import price list');
   return app;
 }

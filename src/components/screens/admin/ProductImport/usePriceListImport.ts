@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import { showToast } from 'src/components/common';
+import { showErrorToast, showToast } from 'src/components/common';
 import { showPickerError } from 'src/components/screens/shared/FileSourceSheet';
 import { useApplyImport, usePreviewImport } from 'src/hooks/products';
-import { getErrorMessage } from 'src/networking/errorMessages';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import { hasErrorCode } from 'src/networking/errors';
 import type { ImportPreview } from 'src/networking/products';
 import { type LocalFile, usePlatform } from 'src/platform';
@@ -41,7 +40,7 @@ function getFileRefusal({ name, sizeBytes }: LocalFile): string | null {
 }
 
 export function usePriceListImport(): PriceListImport {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { filePicker, fileSystem } = usePlatform();
   const { mutateAsync: previewImport } = usePreviewImport();
   const { mutateAsync: applyImport, isPending: isImporting } = useApplyImport();
@@ -102,11 +101,9 @@ export function usePriceListImport(): PriceListImport {
       const result = await applyImport({ file, digest: preview.digest });
       const count = result.createdCount + result.updatedCount;
       showToast(`${formatCount(count, 'product')} imported`);
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
       if (hasErrorCode(error, 'stale_preview')) {
         await checkFile(file);
       }

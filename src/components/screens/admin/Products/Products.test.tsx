@@ -3,7 +3,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildProduct } from 'dev/testing/catalogFactories';
 import { buildManager } from 'dev/testing/factories';
 import { renderApp } from 'dev/testing/renderApp';
-import { fillFields, pressButton, pressRadio } from 'dev/testing/steps';
+import {
+  fillFields,
+  openAdminScreen,
+  pressButton,
+  pressRadio,
+} from 'dev/testing/steps';
 
 const pump = buildProduct();
 
@@ -13,8 +18,7 @@ async function openProducts(products = [pump]) {
     arrange: ({ api }) =>
       products.forEach(product => api.records.products.save(product)),
   });
-  await pressButton('More');
-  await pressButton(/^Products/);
+  await openAdminScreen('Products');
   return app;
 }
 

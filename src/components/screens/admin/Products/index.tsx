@@ -19,7 +19,7 @@ import type { Product } from 'src/networking/products';
 import type { ScreenProps } from 'src/routes/types';
 import { formatMoney } from 'src/utils/money';
 
-const CLEARED_FILTERS: { searchText: string; active: boolean | null } = {
+const NO_FILTERS: { searchText: string; active: boolean | null } = {
   searchText: '',
   active: null,
 };
@@ -32,7 +32,7 @@ const ACTIVE_OPTIONS: Option<boolean | null>[] = [
 
 export function ProductsScreen({ navigation }: ScreenProps<'Products'>) {
   const { values, setFilter, filters, isFiltered, clearFilters } =
-    useListFilters(CLEARED_FILTERS);
+    useListFilters(NO_FILTERS);
   const list = useProductList(filters);
   const addAction = {
     label: 'Add product',

@@ -5,9 +5,9 @@ import {
   createEmailText,
   createFormSchema,
   createRequiredText,
+  MAX_NAME_LENGTH,
 } from 'src/utils/validation';
 
-const MAX_NAME_LENGTH = 120;
 const MAX_PRODUCT_COUNT = 500;
 
 export type StakeholderValues = Pick<

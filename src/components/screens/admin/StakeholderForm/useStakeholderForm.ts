@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { showToast } from 'src/components/common';
 import { useSaveStakeholder } from 'src/hooks/stakeholders';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import { type DraftedForm, useDraftedForm } from 'src/hooks/useDraftedForm';
 import { type FormSubmission, useFormSubmit } from 'src/hooks/useFormSubmit';
 import type {
@@ -26,7 +25,7 @@ export function useStakeholderForm({
   stakeholder,
   product,
 }: StakeholderFormOptions): DraftedForm<StakeholderValues> & FormSubmission {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { mutateAsync: saveStakeholder } = useSaveStakeholder();
   const otherProducts =
     stakeholder?.products.filter(({ id }) => id !== product?.id) ?? [];
@@ -45,10 +44,7 @@ export function useStakeholderForm({
     await saveStakeholder({ id: stakeholder?.id, name, email, productIds });
     draftedForm.removeDraft();
     showToast('Stakeholder saved');
-    // The user may have left while the request was in flight.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   const { form } = draftedForm;

@@ -3,9 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProduct } from 'dev/testing/catalogFactories';
 import { buildManager } from 'dev/testing/factories';
 import { buildStakeholder } from 'dev/testing/feedbackFactories';
-import { openAdminScreen } from 'dev/testing/feedbackSteps';
+import {} from 'dev/testing/feedbackSteps';
 import { renderApp } from 'dev/testing/renderApp';
-import { fillFields, pressButton } from 'dev/testing/steps';
+import { fillFields, openAdminScreen, pressButton } from 'dev/testing/steps';
 
 const pump = buildProduct();
 const stakeholder = buildStakeholder([pump]);

@@ -26,7 +26,9 @@ it('finds members by region', async () => {
 
   await fillFields({ 'Search name, e-mail or region': 'north' });
 
-  await waitFor(() => expect(screen.queryByText('Maya Chen')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Maya Chen')).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText('Priya Nair')).toBeVisible();
 });
 

@@ -1,25 +1,26 @@
-import { useMemo, useState } from 'react';
-
 import {
   PagedList,
   Screen,
   ScreenHeader,
   SearchField,
 } from 'src/components/common';
+import { useListFilters } from 'src/hooks/useListFilters';
 import { useUserList } from 'src/hooks/users';
 import type { User } from 'src/networking/users';
 import type { ScreenProps } from 'src/routes/types';
 
 import { MemberRow } from './components/MemberRow';
 
+const NO_FILTERS = { searchText: '' };
+
 function renderMember(member: User) {
   return <MemberRow member={member} />;
 }
 
 export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
-  const [inputText, setInputText] = useState('');
-  const searchText = inputText.trim() || undefined;
-  const list = useUserList(useMemo(() => ({ searchText }), [searchText]));
+  const { values, setFilter, filters, isFiltered, clearFilters } =
+    useListFilters(NO_FILTERS);
+  const list = useUserList(filters);
   const addAction = {
     label: 'Add member',
     icon: 'plus',
@@ -34,12 +35,12 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
         toolbar={
           <SearchField
             placeholder="Search name, e-mail or region"
-            value={inputText}
-            onChange={setInputText}
+            value={values.searchText}
+            onChange={text => setFilter('searchText', text)}
           />
         }
-        isFiltered={searchText !== undefined}
-        onClearFilters={() => setInputText('')}
+        isFiltered={isFiltered}
+        onClearFilters={clearFilters}
         floatingAction={addAction}
         empty={{
           icon: 'account-group-outline',

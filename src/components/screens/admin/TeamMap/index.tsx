@@ -7,7 +7,7 @@ import {
   ScreenHeader,
   useBottomInset,
 } from 'src/components/common';
-import { useNow } from 'src/hooks/useNow';
+import { useNow } from 'src/hooks/clock';
 import { useUserList } from 'src/hooks/users';
 import { usePlatform } from 'src/platform';
 import { formatCount } from 'src/utils/text';

@@ -1,12 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildProduct } from 'dev/testing/catalogFactories';
-import { openEntriesTab } from 'dev/testing/entrySteps';
 import { buildEntry, buildManager, buildUser } from 'dev/testing/factories';
 import { buildFeedback } from 'dev/testing/feedbackFactories';
 import { buildSentQuotation } from 'dev/testing/quotationFactories';
 import { renderApp } from 'dev/testing/renderApp';
-import { pressButton } from 'dev/testing/steps';
+import { openTab, pressButton } from 'dev/testing/steps';
 
 const NAMES = { contactName: 'Luc Moreau', company: 'Café Lumière' };
 
@@ -32,7 +31,7 @@ function renderWithHistory(user = buildUser()) {
 }
 
 async function openTimeline() {
-  await openEntriesTab();
+  await openTab('Entries');
   await pressButton(/^Luc Moreau/);
   await pressButton('Customer history: Café Lumière');
 }
@@ -63,10 +62,8 @@ it('opens from a quotation', async () => {
 
 it('opens from feedback', async () => {
   await renderWithHistory();
-  await userEvent.press(await screen.findByRole('tab', { name: 'Feedback' }));
-  await userEvent.press(
-    await screen.findByRole('tab', { name: 'My feedback' }),
-  );
+  await openTab('Feedback');
+  await openTab('My feedback');
 
   await pressButton(/^cafe lumière/);
   await pressButton('Customer history: cafe lumière');

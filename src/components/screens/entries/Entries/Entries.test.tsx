@@ -2,13 +2,19 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import { FlatList } from 'react-native';
 
-import { openEntriesTab } from 'dev/testing/entrySteps';
 import { buildEntry, buildUser } from 'dev/testing/factories';
 import { renderApp } from 'dev/testing/renderApp';
-import { fillFields, pressButton, pressRadio } from 'dev/testing/steps';
+import {
+  fillFields,
+  openTab,
+  pressButton,
+  pressRadio,
+} from 'dev/testing/steps';
 
 const SEARCH_LABEL = 'Search contact, company or notes';
 const user = buildUser();
+
+afterEach(() => jest.useRealTimers());
 
 function buildDatedEntry(contactName, dayCount, overrides = {}) {
   const occurredAt = dayjs().subtract(dayCount, 'day').toISOString();
@@ -26,12 +32,14 @@ async function renderEntries(entries) {
     arrange: ({ api }) =>
       entries.forEach(entry => api.records.entries.save(entry)),
   });
-  await openEntriesTab();
+  await openTab('Entries');
   return app;
 }
 
 async function expectOnlyRow(visibleName, hiddenName) {
-  await waitFor(() => expect(screen.queryByText(hiddenName)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(hiddenName)).not.toBeOnTheScreen(),
+  );
   expect(await screen.findByText(visibleName)).toBeOnTheScreen();
 }
 
@@ -103,7 +111,7 @@ it('starts offline with the cached list', async () => {
   device.setOnline(false);
 
   await restartApp();
-  await openEntriesTab();
+  await openTab('Entries');
 
   expect(await screen.findByText('Ana')).toBeOnTheScreen();
 });
@@ -117,4 +125,16 @@ it('keeps cached rows when a refetch fails', async () => {
 
   await screen.findByRole('button', { name: 'Retry' });
   expect(screen.getByText('Ana')).toBeOnTheScreen();
+});
+
+it("lists today's entry under Yesterday on the next day", async () => {
+  const { device } = await renderEntries([buildDatedEntry('Ana', 0)]);
+  await screen.findByText('Ana');
+  device.setAppState('background');
+  const now = dayjs().add(1, 'day').toDate();
+  jest.useFakeTimers({ now, advanceTimers: true });
+
+  device.setAppState('active');
+
+  expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
 });

@@ -6,9 +6,9 @@ import {
   createInstant,
   createOptionalText,
   createRequiredText,
+  MAX_NAME_LENGTH,
 } from 'src/utils/validation';
 
-const MAX_NAME_LENGTH = 120;
 export const MAX_NOTES_LENGTH = 4_000;
 
 export type EntryValues = Pick<

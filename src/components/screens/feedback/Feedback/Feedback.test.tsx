@@ -3,9 +3,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildProduct } from 'dev/testing/catalogFactories';
 import { buildManager, buildUser } from 'dev/testing/factories';
 import { buildFeedback } from 'dev/testing/feedbackFactories';
-import { openTab, renderFilledFeedbackForm } from 'dev/testing/feedbackSteps';
+import { renderFilledFeedbackForm } from 'dev/testing/feedbackSteps';
 import { renderApp } from 'dev/testing/renderApp';
-import { pressButton, pressRadio, selectOption } from 'dev/testing/steps';
+import {
+  openTab,
+  pressButton,
+  pressRadio,
+  selectOption,
+} from 'dev/testing/steps';
 
 const user = buildUser();
 

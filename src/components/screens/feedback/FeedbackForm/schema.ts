@@ -2,9 +2,12 @@ import Joi from 'joi';
 
 import type { Feedback } from 'src/networking/feedback';
 import type { LocalFile } from 'src/platform';
-import { createFormSchema, createRequiredText } from 'src/utils/validation';
+import {
+  createFormSchema,
+  createRequiredText,
+  MAX_NAME_LENGTH,
+} from 'src/utils/validation';
 
-const MAX_NAME_LENGTH = 120;
 export const MAX_DESCRIPTION_LENGTH = 4_000;
 
 export interface FeedbackValues

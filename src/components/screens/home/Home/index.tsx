@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { ScrollScreen, ShortcutRow, TabHeader } from 'src/components/common';
+import {
+  ConnectionBanner,
+  ScrollScreen,
+  ShortcutRow,
+  TabHeader,
+} from 'src/components/common';
 import { useFollowUps } from 'src/components/screens/followUps/useFollowUps';
 import { RecentQuotations } from 'src/components/screens/quotations/RecentQuotations';
 import { AccountButton } from 'src/components/screens/shared/AccountButton';
-import { ConnectionBanner } from 'src/components/screens/shared/ConnectionBanner';
+import { useNow } from 'src/hooks/clock';
 import { useEntryList } from 'src/hooks/entries';
 import { useCurrentUser } from 'src/hooks/services';
-import { useNow } from 'src/hooks/useNow';
 import { useRefreshAll } from 'src/hooks/useRefreshAll';
 import { formatLongDay, getRecentDayRange } from 'src/utils/dates';
 import { getFirstName } from 'src/utils/text';
@@ -42,6 +46,7 @@ export function HomeScreen() {
       }
     >
       <ConnectionBanner
+        isOffline={entries.isOffline}
         errorMessage={entries.errorMessage}
         onRetry={refreshAll}
       />

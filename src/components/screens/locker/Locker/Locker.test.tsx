@@ -18,7 +18,7 @@ const files = [
 
 async function expectOnlyPitchDeck() {
   await waitFor(() => {
-    expect(screen.queryByText('Price list')).toBeNull();
+    expect(screen.queryByText('Price list')).not.toBeOnTheScreen();
     expect(screen.getByText('Pitch deck')).toBeOnTheScreen();
   });
 }

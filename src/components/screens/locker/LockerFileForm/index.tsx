@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-
 import {
   Button,
   DraftBanner,
@@ -17,6 +15,7 @@ import {
   type DetailsValues,
 } from 'src/components/screens/locker/detailsSchema';
 import { useUpdateLockerFile } from 'src/hooks/locker';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import { useDraftedForm } from 'src/hooks/useDraftedForm';
 import { useFormSubmit } from 'src/hooks/useFormSubmit';
 import type { LockerFile } from 'src/networking/locker';
@@ -25,7 +24,7 @@ import type { ScreenProps } from 'src/routes/types';
 const TITLE = 'Edit file';
 
 function LockerFileForm({ file }: { file: LockerFile }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { mutateAsync: updateFile } = useUpdateLockerFile(file.id);
   const { form, ...draft } = useDraftedForm<DetailsValues>({
     formKey: `lockerFile.${file.id}`,
@@ -37,9 +36,7 @@ function LockerFileForm({ file }: { file: LockerFile }) {
     await updateFile(convertToDetails(values));
     draft.removeDraft();
     showToast('File saved');
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   const { submit, isSubmitting, errorMessage } = useFormSubmit(

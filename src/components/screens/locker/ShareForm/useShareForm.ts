@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { showToast } from 'src/components/common';
+import { showErrorToast, showToast } from 'src/components/common';
 import { useCreateShare } from 'src/hooks/shares';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import { type DraftedForm, useDraftedForm } from 'src/hooks/useDraftedForm';
 import { type FormSubmission, useFormSubmit } from 'src/hooks/useFormSubmit';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import type { LockerFile } from 'src/networking/locker';
 import { usePlatform } from 'src/platform';
 
@@ -18,7 +17,7 @@ interface ShareForm extends DraftedForm<ShareValues>, FormSubmission {
 }
 
 export function useShareForm(file: LockerFile): ShareForm {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { shareSheet } = usePlatform();
   const { mutateAsync: createShare } = useCreateShare(file.storageId);
   const draftedForm = useDraftedForm<ShareValues>({
@@ -32,9 +31,7 @@ export function useShareForm(file: LockerFile): ShareForm {
     await createShare(values);
     showToast(`Sending the link to ${values.recipientEmail}`);
     removeDraft();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   });
 
   const sheetSharing = useMutation({
@@ -45,7 +42,7 @@ export function useShareForm(file: LockerFile): ShareForm {
         await shareSheet.shareLink({ url, title: file.title });
       }
     },
-    onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 
   return {

@@ -4,6 +4,7 @@ import {
   Badge,
   ConfirmSheet,
   ListRow,
+  showErrorToast,
   showToast,
   TextLink,
 } from 'src/components/common';
@@ -11,10 +12,9 @@ import {
   isShareActive,
   listShareBadges,
 } from 'src/components/screens/locker/shareStatus';
+import { useNow } from 'src/hooks/clock';
 import { useCurrentUser } from 'src/hooks/services';
 import { useRevokeShare } from 'src/hooks/shares';
-import { useNow } from 'src/hooks/useNow';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import type { Share } from 'src/networking/shares';
 import { formatDayTime } from 'src/utils/dates';
 import { joinParts } from 'src/utils/text';
@@ -29,7 +29,7 @@ export function ShareRow({ share }: { share: Share }) {
   function confirmRevocation() {
     revokeShare(undefined, {
       onSuccess: () => showToast('Link revoked'),
-      onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
       onSettled: () => setIsConfirming(false),
     });
   }

@@ -136,7 +136,9 @@ describe('lines', () => {
 
     await fillFields({ Quantity: '2' });
 
-    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole('alert')).not.toBeOnTheScreen(),
+    );
   });
 });
 

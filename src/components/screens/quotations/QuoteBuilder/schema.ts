@@ -13,10 +13,10 @@ import {
   createInstant,
   createOptionalText,
   createRequiredText,
+  MAX_EMAIL_LENGTH,
+  MAX_NAME_LENGTH,
 } from 'src/utils/validation';
 
-const MAX_NAME_LENGTH = 120;
-const MAX_EMAIL_LENGTH = 254;
 export const MAX_ITEM_COUNT = 50;
 export const MAX_DESCRIPTION_LENGTH = 2_000;
 export const MAX_NOTES_LENGTH = 4_000;

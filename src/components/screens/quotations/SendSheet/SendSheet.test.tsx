@@ -1,9 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from 'dev/testing/factories';
 import { buildDraft, buildSentQuotation } from 'dev/testing/quotationFactories';
 import { renderQuotation } from 'dev/testing/quotationSteps';
-import { fillFields, pressButton } from 'dev/testing/steps';
+import { fillFields, openTab, pressButton } from 'dev/testing/steps';
 
 const SEND_ROUTE = 'POST /quotations/{id}/send';
 const RESEND_ROUTE = 'POST /quotations/{id}/resend';
@@ -81,7 +81,7 @@ it('keeps the draft on Home as not sent yet when offline', async () => {
 
   await screen.findByText(/^You're offline\. The draft/);
   await pressButton('Close');
-  await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+  await openTab('Home');
   expect(screen.getByText(/^Not sent yet/)).toBeOnTheScreen();
 });
 

@@ -1,9 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ConfirmSheet, IconButton, showToast } from 'src/components/common';
+import {
+  ConfirmSheet,
+  IconButton,
+  showErrorToast,
+  showToast,
+} from 'src/components/common';
 import { useDeleteStakeholder } from 'src/hooks/stakeholders';
-import { getErrorMessage } from 'src/networking/errorMessages';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import type { Stakeholder } from 'src/networking/stakeholders';
 
 interface DeleteButtonProps {
@@ -12,7 +16,7 @@ interface DeleteButtonProps {
 }
 
 export function DeleteButton({ stakeholder, onDeleted }: DeleteButtonProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { mutateAsync: deleteStakeholder, isPending } = useDeleteStakeholder();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -21,11 +25,9 @@ export function DeleteButton({ stakeholder, onDeleted }: DeleteButtonProps) {
       await deleteStakeholder(stakeholder.id);
       onDeleted();
       showToast('Stakeholder deleted');
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     } finally {
       setIsConfirming(false);
     }

@@ -1,8 +1,12 @@
 import { useState } from 'react';
 
-import { ConfirmSheet, showToast, Switch } from 'src/components/common';
+import {
+  ConfirmSheet,
+  showErrorToast,
+  showToast,
+  Switch,
+} from 'src/components/common';
 import { useUpdateUser } from 'src/hooks/users';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import type { User } from 'src/networking/users';
 
 interface ActiveSwitchProps {
@@ -21,7 +25,7 @@ export function ActiveSwitch({ member, isCurrentUser }: ActiveSwitchProps) {
       await update.mutateAsync({ id, active });
       showToast(`${name} is now ${active ? 'active' : 'inactive'}`);
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     }
   }
 

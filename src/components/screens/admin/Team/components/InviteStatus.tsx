@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, showToast, TextLink } from 'src/components/common';
+import { Badge, showErrorToast, TextLink } from 'src/components/common';
 import { showInviteToast } from 'src/components/screens/admin/memberInvite';
 import { useResendInvite } from 'src/hooks/users';
-import { getErrorMessage } from 'src/networking/errorMessages';
 import type { User } from 'src/networking/users';
 import { sizes, spacing } from 'src/theme';
 
@@ -15,7 +14,7 @@ export function InviteStatus({ member }: { member: User }) {
     try {
       showInviteToast(await resendInvite(member.id));
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     }
   }
 

@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import {
-  Banner,
+  ConnectionBanner,
+  IconCircle,
   ListRow,
   SectionHeader,
   SkeletonRows,
-  IconCircle,
 } from 'src/components/common';
 import type { LocatedMember } from 'src/components/screens/admin/TeamMap/memberLocations';
 import { EntryRow } from 'src/components/screens/entries/EntryRow';
@@ -26,13 +26,7 @@ function LatestEntry({ ownerId }: { ownerId: string }) {
     return <SkeletonRows rowCount={1} />;
   }
   if (errorMessage) {
-    return (
-      <Banner
-        tone="danger"
-        message={errorMessage}
-        action={{ label: 'Retry', onPress: refresh }}
-      />
-    );
+    return <ConnectionBanner errorMessage={errorMessage} onRetry={refresh} />;
   }
   return (
     <ListRow

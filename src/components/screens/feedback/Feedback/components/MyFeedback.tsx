@@ -11,6 +11,7 @@ import {
   FeedbackRow,
   getFeedbackSectionTitle,
 } from 'src/components/screens/feedback/FeedbackRow';
+import { omitIcons } from 'src/components/screens/shared/options';
 import { useFeedbackList } from 'src/hooks/feedback';
 import { useCurrentUser } from 'src/hooks/services';
 import { useListFilters } from 'src/hooks/useListFilters';
@@ -24,7 +25,7 @@ interface FilterValues {
 const NO_FILTERS: FilterValues = { searchText: '', status: null };
 const STATUS_FILTER_OPTIONS = [
   { value: null, label: 'All' },
-  ...STATUS_OPTIONS.map(({ value, label }) => ({ value, label })),
+  ...omitIcons(STATUS_OPTIONS),
 ];
 
 function renderFeedback(feedback: Feedback) {

@@ -5,14 +5,16 @@ import {
   ActionSheet,
   ConfirmSheet,
   IconButton,
+  showErrorToast,
   showToast,
 } from 'src/components/common';
 import { useDeleteLockerFile } from 'src/hooks/locker';
-import { getErrorMessage } from 'src/networking/errorMessages';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import type { LockerFile } from 'src/networking/locker';
 
 export function FileMenu({ file }: { file: LockerFile }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { mutateAsync: deleteFile, isPending } = useDeleteLockerFile(file);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -21,11 +23,9 @@ export function FileMenu({ file }: { file: LockerFile }) {
     try {
       await deleteFile();
       showToast('File deleted');
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showErrorToast(error);
     }
     setIsConfirming(false);
   }

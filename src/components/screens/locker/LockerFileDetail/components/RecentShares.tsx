@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import {
-  Banner,
   Card,
+  ConnectionBanner,
   RowGroup,
   SectionHeader,
   SkeletonRows,
@@ -36,8 +36,7 @@ export function RecentShares({ storageId }: { storageId: string }) {
       return <SkeletonRows rowCount={1} />;
     }
     if (errorMessage) {
-      const action = { label: 'Retry', onPress: refresh };
-      return <Banner tone="danger" message={errorMessage} action={action} />;
+      return <ConnectionBanner errorMessage={errorMessage} onRetry={refresh} />;
     }
     return (
       <Card>

@@ -1,5 +1,4 @@
-import { IconButton } from 'src/components/common';
-import { showErrorToast } from 'src/components/screens/quotations/useQuotationCommands';
+import { IconButton, showErrorToast } from 'src/components/common';
 import { useSharePdf } from 'src/hooks/quotations';
 import type { Quotation } from 'src/networking/quotations';
 

@@ -1,5 +1,4 @@
-import { ConfirmSheet, showToast } from 'src/components/common';
-import { showErrorToast } from 'src/components/screens/quotations/useQuotationCommands';
+import { ConfirmSheet, showErrorToast, showToast } from 'src/components/common';
 import { useWithdrawQuotation } from 'src/hooks/quotations';
 import type { Quotation } from 'src/networking/quotations';
 

@@ -1,23 +1,21 @@
-import { Banner } from 'src/components/common';
-import { useIsOnline } from 'src/hooks/services';
+import { Banner } from './Banner';
 
 interface ConnectionBannerProps {
+  isOffline?: boolean;
+  offlineMessage?: string;
   errorMessage: string | null;
   onRetry(): void;
 }
 
-/** The offline and error states of a screen that is not a `PagedList`. */
+/** Says that the phone is offline, or that the last load failed. */
 export function ConnectionBanner({
+  isOffline,
+  offlineMessage = "You're offline. Showing what's saved on this phone.",
   errorMessage,
   onRetry,
 }: ConnectionBannerProps) {
-  if (!useIsOnline()) {
-    return (
-      <Banner
-        icon="wifi-off"
-        message="You're offline. Showing what's saved on this phone."
-      />
-    );
+  if (isOffline) {
+    return <Banner icon="wifi-off" message={offlineMessage} />;
   }
   return errorMessage ? (
     <Banner

@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures';
-import { fillFields, pressButton, setOnline } from './support/steps';
+import {
+  chooseFile,
+  fillFields,
+  openAdminScreen,
+  pressButton,
+  setOnline,
+} from './support/steps';
 
 const BOLT = { name: 'Bolt', sku: 'B1', unitPrice: '10.00', currency: 'USD' };
 
@@ -7,12 +13,6 @@ const PIXEL_PNG = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
   'base64',
 );
-
-async function chooseFile(page, buttonName, file) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles(file);
-}
 
 async function chooseOption(page, label, searchText) {
   await pressButton(page, new RegExp(`^${label}: `));
@@ -45,8 +45,7 @@ test('a manager sets up a new company from the Admin tab', async ({
 test('an uploaded logo is shown on the Company screen', async ({
   managerPage: page,
 }) => {
-  await pressButton(page, 'More');
-  await pressButton(page, /^Company/);
+  await openAdminScreen(page, 'Company');
   await pressButton(page, /Add logo/);
 
   await chooseFile(page, 'Files', {
@@ -65,8 +64,7 @@ test('a price list is previewed and then imported', async ({
   managerPage: page,
 }) => {
   await manager.api.post('/products', BOLT);
-  await pressButton(page, 'More');
-  await pressButton(page, /^Products/);
+  await openAdminScreen(page, 'Products');
   await pressButton(page, 'Import price list');
   await chooseFile(page, 'Choose file', {
     name: 'prices.csv',
@@ -101,8 +99,7 @@ test('a catalogue change is on the phone after an offline restart', async ({
 
   await setOnline(page, false);
   await page.reload();
-  await pressButton(page, 'More');
-  await pressButton(page, /^Products/);
+  await openAdminScreen(page, 'Products');
 
   await expect(page.getByRole('button', { name: 'Bolt' })).toBeVisible();
 });

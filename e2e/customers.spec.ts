@@ -1,27 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AxiosInstance } from 'axios';
-
 import { expect, test } from './support/fixtures';
+import { createEntry, listRecords } from './support/records';
 import { fillFields, openTab, pressButton, setOnline } from './support/steps';
 
 const NAMES = { contactName: 'Luc Moreau', company: 'Café Lumière' };
-
-function putEntry(api: AxiosInstance, overrides = {}) {
-  return api.put(`/entries/${randomUUID()}`, {
-    ...NAMES,
-    type: 'meeting',
-    occurredAt: new Date().toISOString(),
-    notes: '',
-    ...overrides,
-  });
-}
 
 test('a call with a known customer takes five taps from Home, offline too', async ({
   salesperson,
   salespersonPage: page,
 }) => {
-  await putEntry(salesperson.api, { notes: 'First visit' });
+  await createEntry(salesperson, { ...NAMES, notes: 'First visit' });
   await expect(page.getByLabel('1 entry today')).toBeVisible();
   await setOnline(page, false);
 
@@ -38,7 +27,7 @@ test('a call with a known customer takes five taps from Home, offline too', asyn
 
   await setOnline(page, true);
   await expect
-    .poll(async () => (await salesperson.api.get('/entries')).data.items)
+    .poll(() => listRecords(salesperson, '/entries'))
     .toMatchObject([
       { ...NAMES, type: 'call', notes: 'Asked for prices' },
       { notes: 'First visit' },
@@ -49,7 +38,10 @@ test('a customer from years ago is suggested in a new quotation', async ({
   salesperson,
   salespersonPage: page,
 }) => {
-  await putEntry(salesperson.api, { occurredAt: '2020-01-01T09:00:00Z' });
+  await createEntry(salesperson, {
+    ...NAMES,
+    occurredAt: '2020-01-01T09:00:00Z',
+  });
 
   await pressButton(page, 'New quote');
   await fillFields(page, { 'Customer name': 'lumi' });
@@ -64,8 +56,12 @@ test("a timeline has a salesperson's own records, and everyone's for a manager",
   salesperson,
   salespersonPage,
 }) => {
-  await putEntry(salesperson.api, { notes: 'Site walk' });
-  await putEntry(manager.api, { company: 'CAFE LUMIERE', notes: 'Discount' });
+  await createEntry(salesperson, { ...NAMES, notes: 'Site walk' });
+  await createEntry(manager, {
+    ...NAMES,
+    company: 'CAFE LUMIERE',
+    notes: 'Discount',
+  });
   await salesperson.api.put(`/quotations/${randomUUID()}`, {
     customerName: 'cafe lumiere',
     customerEmail: 'luc@lumiere.example',

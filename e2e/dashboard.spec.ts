@@ -1,18 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/steps';
-
-function saveEntry(member, values = {}) {
-  return member.api.put(`/entries/${randomUUID()}`, {
-    type: 'meeting',
-    contactName: 'Dana Whitfield',
-    company: 'Harbour Foods',
-    occurredAt: new Date().toISOString(),
-    notes: '',
-    ...values,
-  });
-}
+import { createEntry } from './support/records';
+import { LIVE_UPDATE, pressButton } from './support/steps';
 
 /** Returns the path of the draft. */
 async function saveDraft(member) {
@@ -39,8 +29,8 @@ test('Team Map has a marker with a time for each of two members', async ({
     name: 'Lena Fischer',
     email: 'lena@company.example',
   });
-  await saveEntry(salesperson, { location: { lat: 53.48, lng: -2.24 } });
-  await saveEntry(colleague, { location: { lat: 51.51, lng: -0.13 } });
+  await createEntry(salesperson, { location: { lat: 53.48, lng: -2.24 } });
+  await createEntry(colleague, { location: { lat: 51.51, lng: -0.13 } });
 
   await pressButton(page, 'Map');
 
@@ -78,18 +68,18 @@ test('the dashboard counts a new entry live', async ({
 }) => {
   await expect(page.getByRole('button', { name: 'Entries: 0' })).toBeVisible();
 
-  await saveEntry(salesperson);
+  await createEntry(salesperson);
 
-  await expect(page.getByRole('button', { name: 'Entries: 1' })).toBeVisible({
-    timeout: 5_000,
-  });
+  await expect(page.getByRole('button', { name: 'Entries: 1' })).toBeVisible(
+    LIVE_UPDATE,
+  );
 });
 
 test('tapping a point of the line chart shows its value', async ({
   salesperson,
   managerPage: page,
 }) => {
-  await Promise.all(Array.from({ length: 7 }, () => saveEntry(salesperson)));
+  await Promise.all(Array.from({ length: 7 }, () => createEntry(salesperson)));
   const chart = page.getByRole('img', { name: /^Entries per day: 7 entries/ });
   const { width, height } = await chart.boundingBox();
 

@@ -1,26 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from './support/fixtures';
-import { fillFields, openTab, pressButton, setOnline } from './support/steps';
+import { createProduct } from './support/records';
+import {
+  chooseFile,
+  fillFields,
+  LIVE_UPDATE,
+  openAdminScreen,
+  openTab,
+  pressButton,
+  setOnline,
+} from './support/steps';
 
 const PHOTO_PATH = 'server/tests/files/samples/sample.png';
 const STAKEHOLDER_EMAILS = ['ines@product.example', 'omar@product.example'];
 
-/** Shorter than the polling interval, so only the event socket can meet it. */
-const LIVE_UPDATE_TIMEOUT_MS = 5_000;
-
-async function createProduct(manager, stakeholderEmails) {
-  const { data: product } = await manager.api.post('/products', {
-    name: 'Bilge pump',
-    sku: 'BP-200',
-    unitPrice: '100.00',
-    currency: 'USD',
-  });
+async function createProductWithStakeholders(manager, stakeholderEmails) {
+  const product = await createProduct(manager);
   for (const email of stakeholderEmails) {
     const stakeholder = { name: email, email, productIds: [product.id] };
     await manager.api.post('/stakeholders', stakeholder);
   }
-  return product;
 }
 
 function createComplaint(member, product) {
@@ -45,15 +45,8 @@ async function fillComplaint(page) {
 
 async function attachPhoto(page) {
   await pressButton(page, /Attach a file/);
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Photo library');
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await chooseFile(page, 'Photo library', PHOTO_PATH);
   await expect(page.getByText('sample.png')).toBeVisible();
-}
-
-async function openReview(page) {
-  await pressButton(page, 'More');
-  await pressButton(page, /Feedback review/);
 }
 
 function getFeedbackRow(page) {
@@ -65,7 +58,7 @@ test('a complaint reaches both stakeholders of its product', async ({
   mailServer,
   salespersonPage: page,
 }) => {
-  await createProduct(manager, STAKEHOLDER_EMAILS);
+  await createProductWithStakeholders(manager, STAKEHOLDER_EMAILS);
   await fillComplaint(page);
 
   await pressButton(page, 'Submit');
@@ -86,7 +79,7 @@ test('an attachment queued offline reaches a stakeholder after a restart', async
   mailServer,
   salespersonPage: page,
 }) => {
-  await createProduct(manager, STAKEHOLDER_EMAILS);
+  await createProductWithStakeholders(manager, STAKEHOLDER_EMAILS);
   await fillComplaint(page);
   await setOnline(page, false);
   await attachPhoto(page);
@@ -110,18 +103,19 @@ test("a manager's status change reaches the salesperson live", async ({
   managerPage,
   salespersonPage,
 }) => {
-  await createComplaint(salesperson, await createProduct(manager, []));
+  await createComplaint(salesperson, await createProduct(manager));
   await openTab(salespersonPage, 'Feedback');
   await openTab(salespersonPage, 'My feedback');
   await expect(getFeedbackRow(salespersonPage)).toContainText('Open');
-  await openReview(managerPage);
+  await openAdminScreen(managerPage, 'Feedback review');
 
   await pressButton(managerPage, 'Change status: Harbour Foods');
   await managerPage.getByRole('radio', { name: 'In progress' }).click();
 
-  await expect(getFeedbackRow(salespersonPage)).toContainText('In progress', {
-    timeout: LIVE_UPDATE_TIMEOUT_MS,
-  });
+  await expect(getFeedbackRow(salespersonPage)).toContainText(
+    'In progress',
+    LIVE_UPDATE,
+  );
 });
 
 test('the no-stakeholder warning leads to a notified stakeholder', async ({
@@ -130,8 +124,8 @@ test('the no-stakeholder warning leads to a notified stakeholder', async ({
   mailServer,
   managerPage: page,
 }) => {
-  await createComplaint(salesperson, await createProduct(manager, []));
-  await openReview(page);
+  await createComplaint(salesperson, await createProduct(manager));
+  await openAdminScreen(page, 'Feedback review');
 
   await pressButton(page, 'Add one');
   await fillFields(page, { Name: 'Ines', 'E-mail': STAKEHOLDER_EMAILS[0] });

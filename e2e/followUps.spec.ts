@@ -1,21 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from './support/fixtures';
+import { createEntry, listRecords } from './support/records';
 import { pressButton, setOnline } from './support/steps';
 
 test('a follow-up answered offline is closed after reconnecting', async ({
   salesperson,
   salespersonPage: page,
 }) => {
-  const now = new Date().toISOString();
-  await salesperson.api.put(`/entries/${randomUUID()}`, {
-    type: 'call',
-    contactName: 'Tom Becker',
-    company: 'Harbour Foods',
-    occurredAt: now,
-    notes: '',
-    followUpAt: now,
-  });
+  await createEntry(salesperson, { followUpAt: new Date().toISOString() });
   await expect(page.getByText('1 follow-up due')).toBeVisible();
   await setOnline(page, false);
 
@@ -26,7 +17,7 @@ test('a follow-up answered offline is closed after reconnecting', async ({
   await setOnline(page, true);
 
   await expect
-    .poll(async () => (await salesperson.api.get('/entries')).data.items)
+    .poll(() => listRecords(salesperson, '/entries'))
     .toMatchObject([
       { company: 'Harbour Foods', followUpAt: null },
       { company: 'Harbour Foods', followUpDoneAt: expect.any(String) },

@@ -1,21 +1,27 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support/fixtures';
-import { fillFields, openTab, pressButton, setOnline } from './support/steps';
+import {
+  chooseFile,
+  fillFields,
+  LIVE_UPDATE,
+  openTab,
+  pressButton,
+  setOnline,
+} from './support/steps';
 
 const SAMPLE_PDF = readFileSync('server/tests/files/samples/sample.pdf');
 const CUSTOMER = 'dana@harbour.example';
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Shorter than the polling interval, so only the event socket can meet it. */
-const LIVE_UPDATE = { timeout: 5_000 };
-
-async function chooseFile(page, name, buffer) {
+async function choosePdf(page, name, buffer) {
   await openTab(page, 'Locker');
   await pressButton(page, 'Upload');
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Files');
-  await (await chooser).setFiles({ name, buffer, mimeType: 'application/pdf' });
+  await chooseFile(page, 'Files', {
+    name,
+    buffer,
+    mimeType: 'application/pdf',
+  });
 }
 
 async function addLockerFile({ api }, title = 'Price list') {
@@ -53,7 +59,7 @@ test('an uploaded 5 MB PDF is found by its tag and shared for 7 days', async ({
 }) => {
   const content = Buffer.alloc(5 * 1024 * 1024, '\n');
   SAMPLE_PDF.copy(content);
-  await chooseFile(page, 'prices.pdf', content);
+  await choosePdf(page, 'prices.pdf', content);
   await fillFields(page, { Title: 'Price list', Tags: 'pricing' });
   await pressButton(page, 'Upload');
   await expect(getFileCard(page)).toBeVisible();
@@ -95,7 +101,7 @@ test("a colleague's upload appears live, with its thumbnail", async ({
 test('a program renamed .pdf is refused with the cause', async ({
   salespersonPage: page,
 }) => {
-  await chooseFile(page, 'setup.pdf', Buffer.from('MZ\x90\0\x03\0', 'latin1'));
+  await choosePdf(page, 'setup.pdf', Buffer.from('MZ\x90\0\x03\0', 'latin1'));
   await expect(page.getByText('Upload to locker')).toBeVisible();
 
   await pressButton(page, 'Upload');

@@ -4,20 +4,11 @@ import dayjs from 'dayjs';
 
 import { expect, test } from './support/fixtures';
 import { readAttachedPdf } from './support/pdf';
+import { createProduct, listRecords } from './support/records';
 import { fillFields, openTab, pressButton } from './support/steps';
 
 const CUSTOMER_EMAIL = 'mei@cedar.example';
 const NUMBER_PATTERN = /^Q-\d{4}-0001$/;
-
-async function createProduct(manager) {
-  const { data } = await manager.api.post('/products', {
-    name: 'Bilge pump',
-    sku: 'BP-200',
-    unitPrice: '100',
-    currency: 'USD',
-  });
-  return data;
-}
 
 async function createDraft(member, productId = null) {
   const { data } = await member.api.put(`/quotations/${randomUUID()}`, {
@@ -42,10 +33,6 @@ async function createDraft(member, productId = null) {
 async function createSentQuotation(member, productId = null) {
   const { id } = await createDraft(member, productId);
   return (await member.api.post(`/quotations/${id}/send`, {})).data;
-}
-
-async function listQuotations(member) {
-  return (await member.api.get('/quotations')).data.items;
 }
 
 async function openQuotation(page) {
@@ -129,7 +116,7 @@ test('Duplicate opens an unnumbered draft at current prices and leaves the origi
   await pressButton(page, 'Save draft');
 
   await expect
-    .poll(() => listQuotations(salesperson))
+    .poll(() => listRecords(salesperson, '/quotations'))
     .toEqual([
       expect.objectContaining({
         status: 'draft',
@@ -153,7 +140,7 @@ test('a rejected e-mail marks the quotation failed, and Retry sends it', async (
   await pressButton(page, 'Send');
   await pressButton(page, 'Send now');
   await expect(page.getByText('The e-mail could not be sent')).toBeVisible();
-  const [failed] = await listQuotations(salesperson);
+  const [failed] = await listRecords(salesperson, '/quotations');
   expect(failed.status).toBe('failed');
 
   mailServer.isRejecting = false;

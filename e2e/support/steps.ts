@@ -1,8 +1,11 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 
 import { BUILD_DIRECTORY, PASSWORD } from './run';
+
+/** Shorter than the polling interval, so only the event socket can meet it. */
+export const LIVE_UPDATE = { timeout: 5_000 };
 
 export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
@@ -17,6 +20,23 @@ export async function fillFields(page: Page, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values)) {
     await page.getByRole('textbox', { name: label, exact: true }).fill(value);
   }
+}
+
+/** Presses the button that opens a picker, and selects `file` in it. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: Parameters<FileChooser['setFiles']>[0],
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
+}
+
+/** Opens a screen of the More menu on the Admin tab. */
+export async function openAdminScreen(page: Page, name: string) {
+  await pressButton(page, 'More');
+  await pressButton(page, new RegExp(`^${name}`));
 }
 
 export async function signIn(page: Page, email: string, password = PASSWORD) {

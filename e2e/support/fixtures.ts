@@ -15,11 +15,7 @@ import { addMember, logIn, type Member, type MemberDetails } from './apiClient';
 import { ApiServer } from './ApiServer';
 import { MailServer } from './MailServer';
 import { startPreviewServer } from './previewServer';
-import {
-  getTestEnvironment,
-  MANAGER,
-  TEMPLATE_DATABASE_NAME,
-} from './run';
+import { getTestEnvironment, MANAGER, TEMPLATE_DATABASE_NAME } from './run';
 import { signIn } from './steps';
 
 interface Fixtures {

@@ -28,5 +28,7 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],
+  // The default would leave one of two cores idle.
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

@@ -14,6 +14,7 @@ import {
   SALESPERSON_SCENES,
   type Scenes,
   SIGNED_OUT_SCENES,
+  TRANSFER_SCENES,
 } from './scenes';
 import { goOffline, runStep } from './steps';
 import { applyFirstVariant, captureVariants } from './variants';
@@ -60,8 +61,6 @@ function declareScenes(
         await page.route(isDataRequest, () => {});
       } else if (state === 'error') {
         await page.route(isDataRequest, route => route.fulfill(SERVER_ERROR));
-        // A connected socket triggers a refetch, which shows the skeleton again.
-        await page.routeWebSocket(isDataRequest, () => {});
       }
       await applyFirstVariant(page);
       await page.goto(storageState.origins[0].origin);
@@ -86,6 +85,8 @@ declareScenes('salesperson', SIGNED_OUT_SCENES, { isSignedIn: false });
 declareScenes('salesperson', SALESPERSON_SCENES);
 declareScenes('manager', MANAGER_SCENES);
 declareScenes('newManager', EMPTY_SCENES, { state: 'empty' });
+declareScenes('salesperson', TRANSFER_SCENES, { state: 'loading' });
+declareScenes('salesperson', TRANSFER_SCENES, { state: 'error' });
 for (const [accountName, scenes] of LIST_SCENES) {
   for (const state of ['loading', 'error', 'offline'] as const) {
     declareScenes(accountName, scenes, { state });

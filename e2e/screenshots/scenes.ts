@@ -3,6 +3,7 @@ import {
   chooseFile,
   enterSearch,
   fillForm,
+  forceError,
   goOffline,
   openTab,
   pressRole,
@@ -19,6 +20,12 @@ const QUOTES = [openTab('Quotes')];
 const QUOTE = [...QUOTES, /Sent · Opened/];
 const DRAFT = [...QUOTES, /Draft/];
 const LOCKER = [openTab('Locker')];
+const UPLOAD_FORM = [
+  ...LOCKER,
+  'Upload',
+  chooseFile('Files', 'dev/seed/locker_files/price-list.pdf'),
+  waitForText('Upload to locker'),
+];
 const FILE = [...LOCKER, /^Trade price list/];
 const FEEDBACK = [openTab('Feedback')];
 const MY_FEEDBACK = [...FEEDBACK, openTab('My feedback')];
@@ -66,6 +73,11 @@ export const LIST_SCENES: [AccountName, Scenes][] = [
   ['manager', MANAGER_LISTS],
 ];
 
+/** These are captured in progress and after an error. */
+export const TRANSFER_SCENES: Scenes = {
+  'locker-upload': [...UPLOAD_FORM, 'Upload'],
+};
+
 export const SALESPERSON_SCENES: Scenes = {
   ...SALESPERSON_LISTS,
   'home-location': [
@@ -101,6 +113,19 @@ export const SALESPERSON_SCENES: Scenes = {
     'Save entry',
   ],
   entry: ENTRY,
+  'entry-missing': [
+    ...ENTRIES,
+    forceError('**/api/entries/*', 404, 'not_found'),
+    /Whitfield|Moreau|Bell/,
+    waitForText('Entry not found'),
+  ],
+  'entry-refused': [
+    ...ENTRY,
+    'Edit',
+    forceError('**/api/entries/*', 409, 'stale_revision'),
+    'Save entry',
+    waitForText(/^Not synced\./),
+  ],
   'entry-delete-sheet': [...ENTRY, 'Delete'],
   'entry-edit': [...ENTRY, 'Edit'],
   'entry-form': ['Log entry'],
@@ -112,6 +137,7 @@ export const SALESPERSON_SCENES: Scenes = {
   ],
   'entry-form-date-sheet': ['Log entry', /^When: /],
   customer: [...ENTRY, /^Customer history/],
+  'customer-offline': [...ENTRY, goOffline, /^Customer history/],
   'quotes-row-sheet': [...QUOTES, /^Actions for/],
   'quotes-filter-sheet': [...QUOTES, /^Outcome: /],
   quote: [...QUOTES, /Sent · Accepted/],
@@ -128,14 +154,16 @@ export const SALESPERSON_SCENES: Scenes = {
   'quote-builder-product-sheet': ['New quote', 'Add item'],
   'locker-list': [...LOCKER, 'Show as list'],
   'locker-source-sheet': [...LOCKER, 'Upload'],
-  'locker-upload': [
-    ...LOCKER,
-    'Upload',
-    chooseFile('Files', 'dev/seed/locker_files/price-list.pdf'),
-    waitForText('Upload to locker'),
-  ],
+  'locker-upload': UPLOAD_FORM,
+  'locker-upload-offline': [...LOCKER, goOffline, 'Upload'],
   file: FILE,
   'file-viewer': [...LOCKER, /^Plant room/, 'Open'],
+  'file-viewer-error': [
+    ...FILE,
+    forceError('**/api/files/*', 500, 'internal_error'),
+    'Open',
+  ],
+  'file-viewer-offline': [...FILE, goOffline, 'Open'],
   'file-share': [...FILE, 'Share'],
   'file-revoke-sheet': [...FILE, /^Revoke: /],
   'feedback-form': FEEDBACK,

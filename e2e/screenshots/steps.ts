@@ -38,6 +38,12 @@ export function chooseFile(buttonName: string, filePath: string): Step {
   };
 }
 
+/** Answers every later request to `url` with an error, without the server. */
+export function forceError(url: string, status: number, code: string): Step {
+  return page =>
+    page.route(url, route => route.fulfill({ status, json: { code } }));
+}
+
 export function goOffline(page: Page): Promise<void> {
   return setOnline(page, false);
 }

@@ -28,6 +28,13 @@ test('an added salesperson signs in to Home with empty lists', async ({
   await expect(page.getByLabel('0 entries today')).toBeVisible();
   await openTab(page, 'Entries');
   await expect(page.getByText('No entries yet')).toBeVisible();
+  await openTab(page, 'Quotes');
+  await expect(page.getByText('No quotations yet').last()).toBeVisible();
+  await openTab(page, 'Locker');
+  await expect(page.getByText('No files yet')).toBeVisible();
+  await openTab(page, 'Feedback');
+  await openTab(page, 'My feedback');
+  await expect(page.getByText('No feedback yet')).toBeVisible();
 });
 
 test('a deactivated salesperson sees that the account is disabled', async ({

@@ -1,3 +1,5 @@
+import { splitFileName } from 'src/utils/files';
+
 /** Reserved in a path, or unescaped by blob-util in a multipart header. */
 const UNSAFE_CHARACTERS = /[/\\":\p{Cc}]/gu;
 
@@ -6,7 +8,7 @@ const MAX_STEM_BYTES = 240;
 
 /** Returns the extension with its dot, or an empty string. */
 export function getExtension(name: string): string {
-  return /\.[a-z0-9]{1,10}$/i.exec(name)?.[0] ?? '';
+  return name.slice(splitFileName(name).stem.length);
 }
 
 /** Converts a display name to a single valid path segment. */

@@ -1,6 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { fillFields, setOnline } from '../support/steps';
+import {
+  chooseFile as chooseFileInPicker,
+  fillFields,
+  setOnline,
+} from '../support/steps';
 
 /** A string or a pattern presses the first button with that name. */
 export type Step = string | RegExp | ((page: Page) => Promise<unknown>);
@@ -31,11 +35,7 @@ export function enterSearch(text: string): Step {
 
 /** Presses the button that opens a file dialog, and chooses `filePath`. */
 export function chooseFile(buttonName: string, filePath: string): Step {
-  return async page => {
-    const fileChooser = page.waitForEvent('filechooser');
-    await pressRole('button', buttonName)(page);
-    await (await fileChooser).setFiles(filePath);
-  };
+  return page => chooseFileInPicker(page, buttonName, filePath);
 }
 
 /** Answers every later request to `url` with an error, without the server. */

@@ -1,17 +1,9 @@
+import { createMemoryStorage } from 'dev/testing/memoryStorage';
 import { ApiError, createResponseError } from 'src/networking/errors';
 
 import { createOutbox } from './outbox';
 
-function createStorage() {
-  const values = new Map();
-  return {
-    getItem: key => values.get(key) ?? null,
-    setItem: (key, value) => values.set(key, value),
-    removeItem: key => values.delete(key),
-  };
-}
-
-function createTestOutbox(sendWrite, storage = createStorage()) {
+function createTestOutbox(sendWrite, storage = createMemoryStorage()) {
   return createOutbox({ storage, storageKey: 'outbox', sendWrite });
 }
 
@@ -92,7 +84,7 @@ it.each(['validation_failed', 'internal_error'])(
 );
 
 it('sends the stored writes of an earlier run', async () => {
-  const storage = createStorage();
+  const storage = createMemoryStorage();
   const stoppedOutbox = createTestOutbox(jest.fn(), storage);
   stoppedOutbox.stopSending();
   stoppedOutbox.enqueueWrite('put', { id: 'a' });

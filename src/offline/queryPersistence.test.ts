@@ -1,5 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { createMemoryStorage } from 'dev/testing/memoryStorage';
+
 import { eraseQueryCache, persistQueryCache } from './queryPersistence';
 import { getListKey } from './recordQueries';
 
@@ -9,15 +11,12 @@ const LIST = { pages: [PAGE], pageParams: [null] };
 const PREFETCHED_KEY = getListKey('entries', {}, 'prefetched');
 
 let values;
-const storage = {
-  getItem: key => values.get(key) ?? null,
-  setItem: (key, value) => values.set(key, value),
-  removeItem: key => values.delete(key),
-};
+let storage;
 
 beforeEach(() => {
   jest.useFakeTimers();
   values = new Map();
+  storage = createMemoryStorage(values);
 });
 afterEach(() => jest.useRealTimers());
 

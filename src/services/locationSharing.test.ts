@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 
+import { createMemoryStorage } from 'dev/testing/memoryStorage';
 import { ApiError } from 'src/networking/errors';
 
 import { createLocationSharing } from './locationSharing';
@@ -18,7 +19,7 @@ function createSharing(permission) {
     getPermission: jest.fn().mockResolvedValue(permission),
     getFix: jest.fn().mockResolvedValue(FIX),
   };
-  const storage = { getItem: () => null, setItem() {}, removeItem() {} };
+  const storage = createMemoryStorage();
   const sendRequest = jest.fn();
   const { syncLocation } = createLocationSharing(
     { location, storage },

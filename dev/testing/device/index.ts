@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { ApiStandIn } from 'dev/testing/api';
+import { createMemoryStorage } from 'dev/testing/memoryStorage';
 import type { LocalFile, Platform } from 'src/platform';
 
 import { FakeFiles } from './FakeFiles';
@@ -65,11 +66,7 @@ export class FakeDevice {
   private createPlatform(): Platform {
     return {
       configuration: { apiUrl: this.api.url },
-      storage: {
-        getItem: key => this.storedValues.get(key) ?? null,
-        setItem: (key, value) => this.storedValues.set(key, value),
-        removeItem: key => this.storedValues.delete(key),
-      },
+      storage: createMemoryStorage(this.storedValues),
       keychain: {
         getRefreshToken: async () => this.refreshToken,
         setRefreshToken: async refreshToken => {

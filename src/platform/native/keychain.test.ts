@@ -1,3 +1,5 @@
+import { createMemoryStorage } from 'dev/testing/memoryStorage';
+
 import { createKeychain } from './keychain';
 
 function createSecureStore() {
@@ -12,21 +14,12 @@ function createSecureStore() {
   };
 }
 
-function createEmptyStorage() {
-  const values = new Map();
-  return {
-    getItem: key => values.get(key) ?? null,
-    setItem: (key, value) => values.set(key, value),
-    removeItem: key => values.delete(key),
-  };
-}
-
 let secureStore;
 let storage;
 
 beforeEach(async () => {
   secureStore = createSecureStore();
-  storage = createEmptyStorage();
+  storage = createMemoryStorage();
   await createKeychain(secureStore, storage).setRefreshToken('token-1');
 });
 
@@ -43,7 +36,7 @@ it('restricts the token to this device', () => {
 });
 
 it('erases the token of a previous installation', async () => {
-  const keychain = createKeychain(secureStore, createEmptyStorage());
+  const keychain = createKeychain(secureStore, createMemoryStorage());
 
   expect(await keychain.getRefreshToken()).toBeNull();
   expect(secureStore.items.size).toBe(0);
